@@ -1,0 +1,25 @@
+import { createInstance } from "i18next";
+import de from "./locales/de/index.js";
+import en from "./locales/en/index.js";
+import es from "./locales/es/index.js";
+import fr from "./locales/fr/index.js";
+import it from "./locales/it/index.js";
+import pl from "./locales/pl/index.js";
+
+export const LOCALES = { de, en, fr, it, es, pl };
+
+/** The one i18next instance. The app switches its language; everyone else asks for a `translator`. */
+export const i18n = createInstance();
+
+i18n.init({
+  lng: "en",
+  fallbackLng: "en",
+  initAsync: false,
+  resources: Object.fromEntries(
+    Object.entries(LOCALES).map(([language, translation]) => [language, { translation }]),
+  ),
+  // Texts go into React, PDF, CSV and plain-text mail, never into HTML.
+  interpolation: { escapeValue: false },
+});
+
+export const translator = (language) => i18n.getFixedT(language);

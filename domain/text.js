@@ -1,0 +1,21 @@
+// With the u flag a whole pair is one character outside this range, so only halves match.
+const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+const UNACCENTED = { ł: "l", ß: "ss", ø: "o", đ: "d", æ: "ae", œ: "oe", ı: "i", "’": "'" };
+
+/** Drops what PostgreSQL cannot store: NUL, and half an emoji. */
+export const cleanText = (text) => text.replaceAll("\0", "").replace(LONE_SURROGATE, "");
+
+export const foldForSearch = (text) =>
+  text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/[łßøđæœı’]/g, (letter) => UNACCENTED[letter]);
+
+/** Whether every word of the search occurs in one of the texts, whatever its case and accents. */
+export function matchesSearch(search, texts) {
+  const haystack = foldForSearch(texts.join(" "));
+  return foldForSearch(search)
+    .split(/\s+/)
+    .every((word) => haystack.includes(word));
+}
