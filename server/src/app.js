@@ -1,0 +1,53 @@
+import compress from "@fastify/compress";
+import cookie from "@fastify/cookie";
+import multipart from "@fastify/multipart";
+import fastifyStatic from "@fastify/static";
+import Fastify from "fastify";
+import attachmentRoutes from "./features/attachments/routes.js";
+import authRoutes from "./features/auth/routes.js";
+import healthRoutes from "./features/health/routes.js";
+import mailRoutes from "./features/mail/routes.js";
+import projectRoutes from "./features/projects/routes.js";
+import reportRoutes from "./features/reports/routes.js";
+import userRoutes from "./features/users/routes.js";
+import browserApp from "./plugins/browserApp.js";
+import refusals, { sendRefusal } from "./plugins/refusals.js";
+import signIn from "./plugins/signIn.js";
+
+const FEATURES = [
+  healthRoutes,
+  authRoutes,
+  userRoutes,
+  projectRoutes,
+  reportRoutes,
+  attachmentRoutes,
+  mailRoutes,
+];
+
+/**
+ * Builds the HTTP interface from what it is handed: `pool`, `media`, `mailer`, `clock` (whose `now()`
+ * gives a Date) and `publicUrl`. With a `webRoot` it serves the browser app as well.
+ */
+export function buildApp({ logger = false, trustProxy = false, webRoot, ...services }) {
+  const app = Fastify({
+    logger,
+    trustProxy,
+    // Ends uploads that a vanished phone left half open.
+    connectionTimeout: 120_000,
+    bodyLimit: 2 * 1024 * 1024,
+    frameworkErrors: sendRefusal,
+    return503OnClosing: false,
+  });
+  app.addHook("onRequest", async (request, reply) => {
+    reply.header("cache-control", "no-store");
+  });
+  app.register(refusals);
+  app.register(cookie);
+  app.register(multipart);
+  app.register(compress, { encodings: ["gzip"], globalDecompression: false });
+  app.register(fastifyStatic, { serve: false, cacheControl: false });
+  app.register(signIn, services);
+  for (const routes of FEATURES) app.register(routes, services);
+  if (webRoot) app.register(browserApp, { webRoot });
+  return app;
+}

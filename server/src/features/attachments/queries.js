@@ -1,0 +1,34 @@
+import { rows } from "../../libs/database.js";
+
+/** Makes `files` the ones that a report lists, and marks its others as dropped. */
+export const listAttachments = (db, userId, reportId, files, now) =>
+  db.query(
+    `WITH listed AS (
+       SELECT * FROM jsonb_to_recordset($3) AS f (id uuid, kind text, "sizeBytes" integer, sha256 text)
+     ), dropped AS (
+       UPDATE attachments SET unlisted_at = $4
+       WHERE report_id = $2 AND unlisted_at IS NULL AND id NOT IN (SELECT id FROM listed)
+     )
+     INSERT INTO attachments AS a (user_id, report_id, id, kind, size_bytes, sha256)
+     SELECT $1, $2, id, kind, "sizeBytes", sha256 FROM listed
+     ON CONFLICT (report_id, id) DO UPDATE SET unlisted_at = NULL WHERE a.unlisted_at IS NOT NULL`,
+    [userId, reportId, JSON.stringify(files), now],
+  );
+
+export const listUploadedSince = (db, userId, since) =>
+  rows(
+    db,
+    `SELECT report_id AS "reportId", id, size_bytes AS "sizeBytes" FROM attachments
+     WHERE user_id = $1 AND uploaded_at >= $2 AND unlisted_at IS NULL ORDER BY report_id, id`,
+    [userId, since],
+  );
+
+/** Moves a file to the state `to` if it is in one of `from`, and says whether it was. */
+export async function setUploadState(db, reportId, id, { from, to, mimeType, uploadedAt }) {
+  const { rowCount } = await db.query(
+    `UPDATE attachments SET upload_state = $4, mime_type = $5, uploaded_at = $6
+     WHERE report_id = $1 AND id = $2 AND upload_state = ANY ($3)`,
+    [reportId, id, from, to, mimeType, uploadedAt],
+  );
+  return rowCount > 0;
+}

@@ -1,0 +1,20 @@
+import { buildApp } from "./app.js";
+import { createPool, migrate } from "./libs/database.js";
+import { createMediaStore } from "./libs/mediaStore.js";
+
+export const systemClock = { now: () => new Date() };
+
+/** Migrates the database and builds the whole server from its settings. Closing it ends it all. */
+export async function createServer(settings, { clock = systemClock, ...options } = {}) {
+  const pool = createPool(settings.databaseUrl);
+  const media = createMediaStore(settings.mediaDir);
+  try {
+    await Promise.all([migrate(pool), media.check()]);
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+  const { publicUrl, trustProxy } = settings;
+  const app = buildApp({ pool, media, clock, publicUrl, trustProxy, ...options });
+  return app.addHook("onClose", () => pool.end());
+}
