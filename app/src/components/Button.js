@@ -1,0 +1,58 @@
+import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, TouchableRipple } from "react-native-paper";
+import { colors, radius, size, space, tones } from "../assets/theme";
+import Icon from "./Icon";
+import Text from "./Text";
+
+const LOOKS = {
+  main: { text: colors.card, tint: colors.accent },
+  tinted: tones.accent,
+  danger: tones.failed,
+  plain: { text: colors.accentDark, tint: "transparent" },
+};
+
+/** A pill whose label wraps, where Paper's would cut a long translation off. */
+const Button = ({
+  label,
+  icon,
+  look = "tinted",
+  isBusy = false,
+  disabled = false,
+  style,
+  ...props
+}) => {
+  const { text, tint } = disabled ? tones.neutral : LOOKS[look];
+  return (
+    <TouchableRipple
+      role="button"
+      borderless
+      disabled={disabled || isBusy}
+      aria-busy={isBusy}
+      style={[styles.pill, look === "main" && styles.main, { backgroundColor: tint }, style]}
+      {...props}
+    >
+      <View style={styles.content}>
+        {isBusy && <ActivityIndicator aria-hidden size={20} color={text} />}
+        {icon && !isBusy ? <Icon name={icon} size={20} color={text} /> : null}
+        <Text kind="strong" color={text} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
+};
+
+export default Button;
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: size.target,
+    justifyContent: "center",
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+  },
+  main: { minHeight: size.mainAction },
+  content: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: space.sm },
+  label: { flexShrink: 1, textAlign: "center" },
+});

@@ -1,0 +1,18 @@
+import { createPortal } from "react-dom";
+import { Modal, StyleSheet, View } from "react-native";
+
+export const AboveOverlays = ({ children }) =>
+  createPortal(<View style={styles.top}>{children}</View>, document.body);
+
+/** A browser's Modal keeps the focus inside, closes on Escape, and gives the focus back. */
+const Overlay = ({ label, onClose, children }) => (
+  <Modal transparent visible aria-label={label} onRequestClose={onClose}>
+    {children}
+  </Modal>
+);
+
+export default Overlay;
+
+const styles = StyleSheet.create({
+  top: { position: "fixed", top: 0, left: 0, right: 0, zIndex: 10_000, pointerEvents: "none" },
+});

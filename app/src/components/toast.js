@@ -1,0 +1,7 @@
+import Toast from "react-native-toast-message";
+import errorText from "./errorText";
+
+export const showResult = (text) => Toast.show({ type: "success", text1: text });
+
+export const showError = (error) =>
+  Toast.show({ type: "error", text1: errorText(error), visibilityTime: 8000 });

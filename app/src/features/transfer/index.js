@@ -1,0 +1,10 @@
+export { default as ConflictChoice } from "./components/ConflictChoice";
+export { default as ConflictVersions } from "./components/ConflictVersions";
+export { default as ConnectionBanner } from "./components/ConnectionBanner";
+export { default as Notices } from "./components/Notices";
+export { default as ReportTransfer } from "./components/ReportTransfer";
+export { default as SyncBadge } from "./components/SyncBadge";
+export { default as SyncCard } from "./components/SyncCard";
+export { default as SyncControls } from "./components/SyncControls";
+export { default as WaitingList } from "./components/WaitingList";
+export { default as useRival } from "./hooks/useRival";

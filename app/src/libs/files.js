@@ -1,0 +1,40 @@
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+
+export default function files(workspace) {
+  const folder = new Directory(Paths.document, "workspaces", workspace);
+  const fileAt = (path) => new File(folder, path);
+
+  return {
+    async write(path, bytes) {
+      folder.create({ intermediates: true, idempotent: true });
+      fileAt(path).write(bytes);
+    },
+
+    async read(path, offset = 0, length) {
+      const file = fileAt(path);
+      if (!file.exists) return null;
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = offset;
+        return handle.readBytes(length ?? file.size - offset);
+      } finally {
+        handle.close();
+      }
+    },
+
+    exists: async (path) => fileAt(path).exists,
+
+    list: async () => (folder.exists ? folder.list().map(({ name }) => name) : []),
+
+    async remove(path) {
+      const file = fileAt(path);
+      if (file.exists) file.delete();
+    },
+
+    async removeAll() {
+      if (folder.exists) folder.delete();
+    },
+
+    link: async (path) => ({ uri: fileAt(path).uri, release() {} }),
+  };
+}

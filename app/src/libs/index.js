@@ -1,0 +1,25 @@
+import crypto from "./crypto";
+import databases from "./databases";
+import files from "./files";
+import lifecycle from "./lifecycle";
+import locale from "./locale";
+import network from "./network";
+import preferences from "./preferences";
+import secrets from "./secrets";
+import server from "./server";
+import sharing from "./sharing";
+import systemSettings from "./systemSettings";
+
+export default {
+  crypto,
+  databases,
+  files,
+  lifecycle,
+  locale,
+  network,
+  preferences,
+  secrets,
+  server,
+  sharing,
+  systemSettings,
+};

@@ -1,0 +1,3 @@
+import { getLocales } from "expo-localization";
+
+export default { languages: () => getLocales().map(({ languageCode }) => languageCode) };

@@ -1,0 +1,3 @@
+import Constants from "expo-constants";
+
+export default { address: Constants.expoConfig?.extra?.serverAddress ?? "", usesCookie: false };

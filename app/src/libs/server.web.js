@@ -1,0 +1,1 @@
+export default { address: window.location.origin, usesCookie: true };
