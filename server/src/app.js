@@ -6,9 +6,11 @@ import Fastify from "fastify";
 import attachmentRoutes from "./features/attachments/routes.js";
 import authRoutes from "./features/auth/routes.js";
 import healthRoutes from "./features/health/routes.js";
+import inboxRoutes from "./features/inbox/routes.js";
 import mailRoutes from "./features/mail/routes.js";
 import projectRoutes from "./features/projects/routes.js";
 import reportRoutes from "./features/reports/routes.js";
+import statisticsRoutes from "./features/statistics/routes.js";
 import userRoutes from "./features/users/routes.js";
 import browserApp from "./plugins/browserApp.js";
 import refusals, { sendRefusal } from "./plugins/refusals.js";
@@ -22,6 +24,8 @@ const FEATURES = [
   reportRoutes,
   attachmentRoutes,
   mailRoutes,
+  inboxRoutes,
+  statisticsRoutes,
 ];
 
 /**

@@ -1,5 +1,6 @@
 import { buildApp } from "./app.js";
 import { createPool, migrate } from "./libs/database.js";
+import { createMailer } from "./libs/mailer.js";
 import { createMediaStore } from "./libs/mediaStore.js";
 
 export const systemClock = { now: () => new Date() };
@@ -15,6 +16,7 @@ export async function createServer(settings, { clock = systemClock, ...options }
     throw error;
   }
   const { publicUrl, trustProxy } = settings;
-  const app = buildApp({ pool, media, clock, publicUrl, trustProxy, ...options });
+  const mailer = createMailer(settings);
+  const app = buildApp({ pool, media, mailer, clock, publicUrl, trustProxy, ...options });
   return app.addHook("onClose", () => pool.end());
 }
