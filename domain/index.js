@@ -12,6 +12,7 @@ export * from "./schemas/fields.js";
 export * from "./schemas/mail.js";
 export * from "./schemas/project.js";
 export * from "./schemas/report.js";
+export * from "./schemas/serverAddress.js";
 export * from "./text.js";
 export * from "./time.js";
 export * from "./typing.js";

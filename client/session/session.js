@@ -117,6 +117,9 @@ export function createSession(services) {
     }
   }
 
+  const askAsVisitor = async (route, { server = services.server.address, ...data }) =>
+    bodyOf(await createHttp(services, server).send(authRequest(services, route, data)));
+
   let stopWatching = null;
 
   return {
@@ -144,12 +147,10 @@ export function createSession(services) {
 
     acceptInvitation: (form) => step(() => enter("accept-invitation", form)),
 
-    askForPasswordLink: async ({ server = services.server.address, email }) =>
-      bodyOf(
-        await createHttp(services, server).send(
-          authRequest(services, "forgot-password", { email }),
-        ),
-      ),
+    askForPasswordLink: (form) => askAsVisitor("forgot-password", form),
+
+    /** Says whom a link's `code` is for, and uses nothing up. */
+    readInvitation: (link) => askAsVisitor("invitation", link),
 
     enterDemo: () =>
       step(async () => {

@@ -22,3 +22,8 @@ export const mailSchema = z.object({
     .max(LIMITS.recipients, "TOO_MANY_RECIPIENTS"),
   message: orElse(textField(LIMITS.mailMessage), ""),
 });
+
+/** The same, with the recipients as one typed text. */
+export const typedMailSchema = mailSchema.extend({
+  recipients: z.preprocess(splitAddresses, mailSchema.shape.recipients),
+});

@@ -6,6 +6,8 @@ const queryKeys = {
   rival: (id) => ["reports", "rival", id],
   projectList: ["projects", "list"],
   project: (id) => ["projects", "one", id],
+  position: ["position"],
+  invitation: (link) => ["invitation", link],
   notices: ["notices"],
   attachment: ({ reportId, id }) => ["media", reportId, id],
   office: (...parts) => ["office", ...parts],

@@ -3,7 +3,9 @@ import databases from "./databases";
 import files from "./files";
 import lifecycle from "./lifecycle";
 import locale from "./locale";
+import location from "./location";
 import network from "./network";
+import otherApps from "./otherApps";
 import preferences from "./preferences";
 import secrets from "./secrets";
 import server from "./server";
@@ -16,7 +18,9 @@ export default {
   files,
   lifecycle,
   locale,
+  location,
   network,
+  otherApps,
   preferences,
   secrets,
   server,
