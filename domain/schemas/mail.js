@@ -2,8 +2,9 @@ import { z } from "zod";
 import { LIMITS } from "../limits.js";
 import { emailField, orElse, textField } from "./fields.js";
 
-// Mail programs copy an address as: "Meier, Anna" <anna@example.org>
-const NAMED_ADDRESS = /(?:"[^"]*"\s*|(?:^|[\s,;])[^<>@,;\n"]*)<([^<>]*)>/g;
+// Mail programs copy an address as Meier, Anna <anna@example.org>, with or without quotes. A surname
+// has no dot, so a mistyped address before the comma is still reported.
+const NAMED_ADDRESS = /(?:"[^"]*"\s*|(?:^|[\s,;])(?:[^<>@,;\n".]+,)?[^<>@,;\n"]*)<([^<>]*)>/g;
 
 /** Splits typed or pasted addresses at commas, semicolons, spaces and line ends. */
 export const splitAddresses = (text) =>
