@@ -5,7 +5,7 @@ import { USER_COLUMNS } from "../users/queries.js";
 export const findUserByAccessToken = (db, token, now) =>
   firstRow(
     db,
-    `SELECT ${USER_COLUMNS} FROM access_tokens t
+    `SELECT ${USER_COLUMNS}, s.id AS "sessionId" FROM access_tokens t
      JOIN sessions s ON s.id = t.session_id
      JOIN users u ON u.id = s.user_id
      JOIN organizations o ON o.id = u.org_id
@@ -18,6 +18,14 @@ export const findCredentials = (db, email) =>
     db,
     `SELECT id, password_hash AS "passwordHash" FROM users WHERE email = $1 AND active`,
     [email],
+  );
+
+/** Makes sign-ins, new passwords and the deactivation of one user take turns. Null if not active. */
+export const lockCredentials = (db, userId) =>
+  firstRow(
+    db,
+    `SELECT password_hash AS "passwordHash" FROM users WHERE id = $1 AND active FOR NO KEY UPDATE`,
+    [userId],
   );
 
 export const insertSession = (db, userId, refreshToken, expiresAt) =>
@@ -52,21 +60,42 @@ export const insertPasswordLink = (db, userId, code, expiresAt) =>
     expiresAt,
   ]);
 
-/** Uses a link up. Gives null if it is unknown, has expired, or belongs to a deactivated user. */
-export const takePasswordLink = (db, code, now) =>
+export async function countLinksExpiring(db, userId, { from, to }) {
+  const { count } = await firstRow(
+    db,
+    `SELECT count(*)::integer FROM password_links
+     WHERE user_id = $1 AND expires_at > $2 AND expires_at <= $3`,
+    [userId, from, to],
+  );
+  return count;
+}
+
+/** Gives null if the link is unknown, has expired, or belongs to a deactivated user. */
+export const findUserByLink = (db, code, now) =>
   firstRow(
     db,
-    `DELETE FROM password_links l USING users u
-     WHERE l.code_hash = $1 AND l.expires_at > $2 AND u.id = l.user_id AND u.active
-     RETURNING l.user_id AS "userId"`,
+    `SELECT ${USER_COLUMNS} FROM password_links l
+     JOIN users u ON u.id = l.user_id
+     JOIN organizations o ON o.id = u.org_id
+     WHERE l.code_hash = $1 AND l.expires_at > $2 AND u.active`,
     [tokenHash(code), now],
   );
 
-/** Sets a password, and ends every sign-in and every link that the user had. */
-export const replacePassword = (db, userId, passwordHash) =>
+/** Ends every link and every sign-in of a user, but for the one session that is to be kept. */
+export const revokeAccess = (db, userId, keptSessionId = null) =>
   db.query(
-    `WITH links AS (DELETE FROM password_links WHERE user_id = $1),
-          sessions AS (DELETE FROM sessions WHERE user_id = $1)
-     UPDATE users SET password_hash = $2 WHERE id = $1`,
-    [userId, passwordHash],
+    `WITH links AS (DELETE FROM password_links WHERE user_id = $1)
+     DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2`,
+    [userId, keptSessionId],
   );
+
+export async function replacePassword(db, userId, passwordHash, keptSessionId) {
+  await db.query("UPDATE users SET password_hash = $2 WHERE id = $1", [userId, passwordHash]);
+  await revokeAccess(db, userId, keptSessionId);
+}
+
+export async function deleteExpiredAccess(db, now) {
+  await db.query("DELETE FROM password_links WHERE expires_at <= $1", [now]);
+  await db.query("DELETE FROM access_tokens WHERE expires_at <= $1", [now]);
+  await db.query("DELETE FROM sessions WHERE expires_at <= $1", [now]);
+}

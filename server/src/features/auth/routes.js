@@ -1,7 +1,15 @@
-import { acceptInvitationSchema, signInSchema } from "@oranota/domain";
+import {
+  acceptInvitationSchema,
+  changePasswordSchema,
+  forgotPasswordSchema,
+  signInSchema,
+} from "@oranota/domain";
 import { z } from "zod";
+import { mailResetLink, userOfLink } from "./links.js";
+import { changePassword, setPasswordByLink, signIn } from "./passwords.js";
 import { deleteSession } from "./queries.js";
-import { acceptInvitation, refreshSession, SESSION_MS, signIn } from "./sessions.js";
+import { refreshSession, SESSION_MS } from "./sessions.js";
+import { createThrottle } from "./throttle.js";
 
 const COOKIE = "oranota_session";
 const tokenSchema = z.object({ refreshToken: z.string().max(200).nullish() });
@@ -16,6 +24,7 @@ const refreshTokenOf = ({ body, cookies }) =>
 
 export default async function authRoutes(app, services) {
   const { pool, clock, publicUrl } = services;
+  const throttle = await createThrottle(app);
   const cookieOptions = {
     path: "/auth",
     httpOnly: true,
@@ -37,12 +46,37 @@ export default async function authRoutes(app, services) {
     return hand(reply, session);
   };
 
-  app.post("/auth/login", publicRoute(signInSchema), opening(signIn));
+  app.post("/auth/login", publicRoute(signInSchema), throttle.passwords(opening(signIn)));
 
   app.post(
     "/auth/accept-invitation",
     publicRoute(acceptInvitationSchema),
-    opening(acceptInvitation),
+    throttle.links(opening(setPasswordByLink)),
+  );
+
+  app.post(
+    "/auth/invitation",
+    publicRoute(acceptInvitationSchema.pick({ code: true })),
+    throttle.links(async ({ body }) => {
+      const { email, displayName, orgName, invited } = await userOfLink(
+        pool,
+        body.code,
+        clock.now(),
+      );
+      return { email, displayName, orgName, invited };
+    }),
+  );
+
+  app.post(
+    "/auth/forgot-password",
+    publicRoute(forgotPasswordSchema),
+    throttle.mails(({ body, log }) => {
+      // Not awaited: the time that it takes would tell whether the address has an account.
+      mailResetLink(services, body.email).catch((error) =>
+        log.warn({ code: error.code }, "A password link could not be mailed"),
+      );
+      return { requested: true };
+    }),
   );
 
   app.post("/auth/refresh", publicRoute(tokenSchema), async (request, reply) =>
@@ -54,4 +88,13 @@ export default async function authRoutes(app, services) {
     if (request.body.useCookie) reply.clearCookie(COOKIE, cookieOptions);
     return { signedOut: true };
   });
+
+  app.post(
+    "/me/password",
+    { schema: { body: changePasswordSchema } },
+    throttle.passwords(async ({ user, body }) => {
+      await changePassword(services, user, body);
+      return { changed: true };
+    }),
+  );
 }

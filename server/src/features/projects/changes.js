@@ -1,5 +1,6 @@
 import { Refusal } from "@oranota/domain";
 import { addStep, writeToFeed } from "../../libs/feed.js";
+import { visibleProject } from "./access.js";
 import {
   findProjectOrigin,
   findVisibleProject,
@@ -27,9 +28,7 @@ export const createProject = ({ pool, clock }, user, id, fields) =>
 /** Runs an admin's `work(db, project)` on a project so that devices pull it, and gives the result. */
 export const changeProject = ({ pool, clock }, admin, id, work) =>
   writeToFeed(pool, admin.orgId, async (db) => {
-    const project = await findVisibleProject(db, admin, id);
-    if (!project) throw new Refusal("NOT_FOUND");
-    await work(db, project);
+    await work(db, await visibleProject(db, admin, id));
     const { position } = await addStep(db, admin.orgId, clock.now());
     await markProjectChanged(db, id, position, clock.now());
     return findVisibleProject(db, admin, id);

@@ -1,3 +1,4 @@
+import { foldForSearch } from "@oranota/domain";
 import { firstRow, rows } from "../../libs/database.js";
 
 const PROJECT_COLUMNS = `p.id, p.org_id AS "orgId", p.name, p.number, p.customer_name AS "customerName",
@@ -11,8 +12,8 @@ const PROJECT_COLUMNS = `p.id, p.org_id AS "orgId", p.name, p.number, p.customer
   ) AS contacts,
   array(
     SELECT json_build_object('id', id, 'projectId', project_id, 'title', title,
-      'fileUrl', '/documents/' || id, 'mimeType', mime_type, 'sizeBytes', size_bytes,
-      'uploadedAt', uploaded_at)
+      'fileUrl', '/documents/' || id, 'fileName', file_name, 'mimeType', mime_type,
+      'sizeBytes', size_bytes, 'uploadedAt', uploaded_at)
     FROM documents WHERE project_id = p.id ORDER BY uploaded_at DESC, id
   ) AS documents`;
 
@@ -37,6 +38,19 @@ export const listChangedProjects = (db, user, { after, upTo, limit }) =>
     [...viewer(user), after, upTo, limit],
   );
 
+/** A firm's projects by name, from after the one that `cursor` names. */
+export const listProjects = (db, orgId, { search, status, cursor }, limit) =>
+  rows(
+    db,
+    `SELECT ${PROJECT_COLUMNS} FROM projects p
+     WHERE p.org_id = $1 AND p.status = coalesce($2, p.status)
+       AND NOT EXISTS (SELECT FROM unnest($3::text[]) word WHERE strpos(p.search_text, word) = 0)
+       AND ($4::uuid IS NULL OR
+         (p.search_text, p.id) > (SELECT search_text, id FROM projects WHERE org_id = $1 AND id = $4))
+     ORDER BY p.search_text, p.id LIMIT $5`,
+    [orgId, status, foldForSearch(search).split(/\s+/), cursor, limit],
+  );
+
 export async function listVisibleIds(db, user) {
   const visible = await rows(
     db,
@@ -55,8 +69,8 @@ export const insertProject = (db, user, id, project, position, now) =>
   db.query(
     `WITH created AS (
        INSERT INTO projects (id, org_id, created_by, feed_position, created_at, updated_at,
-         name, number, customer_name, address, lat, lng)
-       VALUES ($1, $2, $3, $4, $5, $5, $6, $7, $8, $9, $10, $11)
+         name, number, customer_name, address, lat, lng, search_text)
+       VALUES ($1, $2, $3, $4, $5, $5, $6, $7, $8, $9, $10, $11, $12)
        ON CONFLICT (id) DO NOTHING RETURNING id
      )
      INSERT INTO assignments (project_id, user_id) SELECT id, $3 FROM created`,
@@ -66,7 +80,7 @@ export const insertProject = (db, user, id, project, position, now) =>
 export const updateProject = (db, project) =>
   db.query(
     `UPDATE projects SET status = $2, name = $3, number = $4, customer_name = $5, address = $6,
-       lat = $7, lng = $8
+       lat = $7, lng = $8, search_text = $9
      WHERE id = $1`,
     [project.id, project.status, ...detailsOf(project)],
   );
@@ -90,5 +104,6 @@ export async function replaceAssignments(db, { id, orgId }, userIds) {
 }
 
 function detailsOf({ name, number, customerName, address, lat, lng }) {
-  return [name, number, customerName, address, lat, lng];
+  const texts = [name, number, customerName, address];
+  return [...texts, lat, lng, foldForSearch(texts.join("\n"))];
 }

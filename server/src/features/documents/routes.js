@@ -1,0 +1,29 @@
+import { idParams } from "../../libs/params.js";
+import { visibleProject } from "../projects/access.js";
+import { addDocument, documentKey, removeDocument, visibleDocument } from "./documents.js";
+import { documentOf } from "./form.js";
+
+export default async function documentRoutes(app, services) {
+  const { pool, media } = services;
+  const byId = { schema: { params: idParams } };
+  const forAdmins = { ...byId, config: { access: "admin" } };
+
+  app.post("/projects/:id/documents", forAdmins, async (request) => {
+    const { id } = await visibleProject(pool, request.user, request.params.id);
+    return addDocument(services, request.user, id, await documentOf(request));
+  });
+
+  app.get("/documents/:id", { ...byId, compress: false }, async ({ user, params }, reply) => {
+    const { fileName, mimeType } = await visibleDocument(pool, user, params.id);
+    const { root, name } = media.locate(documentKey(params.id));
+    // Shown as a page at this address, an HTML or SVG file would run as the app.
+    return reply
+      .type(mimeType)
+      .header("content-security-policy", "sandbox; default-src 'none'")
+      .download(name, fileName, { root, contentType: false });
+  });
+
+  app.delete("/documents/:id", forAdmins, ({ user, params }) =>
+    removeDocument(services, user, params.id),
+  );
+}
