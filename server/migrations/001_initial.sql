@@ -64,6 +64,8 @@ CREATE TABLE projects (
   address text,
   lat double precision CHECK (lat BETWEEN -90 AND 90),
   lng double precision CHECK (lng BETWEEN -180 AND 180),
+  -- Name, number, customer and address without case and accents, to search and to sort by.
+  search_text text COLLATE "C" NOT NULL DEFAULT '',
   status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'archived')),
   created_by uuid NOT NULL REFERENCES users,
   created_at timestamptz NOT NULL,
@@ -72,6 +74,7 @@ CREATE TABLE projects (
   UNIQUE (org_id, id)
 );
 CREATE INDEX ON projects (org_id, feed_position);
+CREATE INDEX ON projects (org_id, search_text, id);
 
 CREATE TABLE assignments (
   project_id uuid NOT NULL REFERENCES projects,
@@ -94,6 +97,7 @@ CREATE TABLE documents (
   id uuid PRIMARY KEY,
   project_id uuid NOT NULL REFERENCES projects,
   title text NOT NULL CHECK (title <> ''),
+  file_name text NOT NULL,
   mime_type text NOT NULL,
   size_bytes integer NOT NULL CHECK (size_bytes > 0),
   uploaded_at timestamptz NOT NULL

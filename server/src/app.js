@@ -5,6 +5,8 @@ import fastifyStatic from "@fastify/static";
 import Fastify from "fastify";
 import attachmentRoutes from "./features/attachments/routes.js";
 import authRoutes from "./features/auth/routes.js";
+import contactRoutes from "./features/contacts/routes.js";
+import documentRoutes from "./features/documents/routes.js";
 import healthRoutes from "./features/health/routes.js";
 import inboxRoutes from "./features/inbox/routes.js";
 import mailRoutes from "./features/mail/routes.js";
@@ -21,6 +23,8 @@ const FEATURES = [
   authRoutes,
   userRoutes,
   projectRoutes,
+  contactRoutes,
+  documentRoutes,
   reportRoutes,
   attachmentRoutes,
   mailRoutes,

@@ -1,4 +1,6 @@
+import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import { ERROR_STATUS } from "@oranota/domain";
 import { createOrganization } from "@oranota/server/src/features/users/invitations.js";
 
 /** Gives `call(method, path, body, headers)`, which answers `{ status, headers, body }`. */
@@ -32,11 +34,22 @@ export const insisting =
     return body;
   };
 
-const newAddress = () => `${randomUUID()}@example.org`;
+/** The code that a `call` was refused with, after checking that the refusal has the one shape. */
+export async function refusalOf(answer) {
+  const { status, body } = await answer;
+  assert.equal(typeof body.error?.message, "string", `${status} came with no refusal`);
+  assert.equal(status, ERROR_STATUS[body.error.code]);
+  return body.error.code;
+}
+
+export const newAddress = () => `${randomUUID()}@example.org`;
+
+/** The code of the password link in an address or in a mail's text. */
+export const codeIn = (text) => /\/app\/invite\?code=([\w-]+)/.exec(text)[1];
 
 async function accept({ url }, { invitationUrl }) {
   const password = randomUUID();
-  const code = new URL(invitationUrl).searchParams.get("code");
+  const code = codeIn(invitationUrl);
   const { user, ...tokens } = await insisting(caller(url))("POST", "/auth/accept-invitation", {
     code,
     password,

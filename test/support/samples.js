@@ -101,6 +101,20 @@ export function sliceForm(id, bytes, offset = 0) {
   return form;
 }
 
+export function documentForm({
+  id = randomUUID(),
+  title = "Floor plan",
+  fileName = "plan.pdf",
+  type = "application/pdf",
+  content = "%PDF-1.7",
+} = {}) {
+  const form = new FormData();
+  form.set("id", id);
+  form.set("title", title);
+  form.set("file", new Blob([content], { type }), fileName);
+  return form;
+}
+
 /** Submits a report as `person`, uploads its signature and `files`, and gives it as it is stored. */
 export async function submitReport(person, projectId, { files = [], ...fields } = {}) {
   const path = `/reports/${randomUUID()}`;
