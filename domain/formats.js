@@ -6,11 +6,13 @@ import "dayjs/locale/fr.js";
 import "dayjs/locale/it.js";
 import "dayjs/locale/pl.js";
 import localizedFormat from "dayjs/plugin/localizedFormat.js";
+import relativeTime from "dayjs/plugin/relativeTime.js";
 import { translator } from "./i18n.js";
 import { LANGUAGES } from "./languages.js";
 import { TWO_WAY_NUMBER } from "./typing.js";
 
 dayjs.extend(localizedFormat);
+dayjs.extend(relativeTime);
 
 const sixtieths = (count) => `${Math.floor(count / 60)}:${String(count % 60).padStart(2, "0")}`;
 
@@ -28,6 +30,10 @@ function createFormats(language) {
     /** An instant in the reader's zone. */
     time: (instant) => moment(instant, "HH:mm"),
     dateTime: (instant) => moment(instant, "L HH:mm"),
+    /** 5 minutes ago */
+    age: (instant) => dayjs(instant).locale(locale).fromNow(),
+    /** 01.03.2027 – 07.03.2027, where one end may be open */
+    period: ({ from, to }) => [from, to].map((end) => (end ? moment(end, "L") : "…")).join(" – "),
     /** A timestamp as the clock showed it where it was taken. */
     wallClock: (timestamp) => `${moment(timestamp.slice(0, 10), "L")} ${timestamp.slice(11, 16)}`,
     /** 8 h 30 min */
