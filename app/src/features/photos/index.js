@@ -1,0 +1,1 @@
+export { default as PhotoGallery } from "./components/PhotoGallery";

@@ -1,0 +1,1 @@
+export { default as SignatureCard } from "./components/SignatureCard";
