@@ -7,6 +7,7 @@ import {
   materialsOf,
   missingForSignature,
   missingForSubmission,
+  wordingOf,
 } from "./report.js";
 import { settleEntry } from "./time.js";
 
@@ -53,9 +54,10 @@ export const attach = (report, attachment) =>
 export const detach = (report, attachmentId) =>
   edit(report, { attachments: report.attachments.filter(({ id }) => id !== attachmentId) });
 
-/** Signs what the customer was shown, so blank rows and hidden material lines go. */
-export function sign(report, { id, signerName, signedAt, attachment }) {
+/** Signs what the customer was `shown` and nothing else, so blank rows and hidden material lines go. */
+export function sign(report, { id, signerName, signedAt, attachment, shown = report }) {
   const withImage = attach(report, attachment);
+  if (wordingOf(shown) !== wordingOf(report)) throw new Refusal("REPORT_CHANGED");
   assertNothingMissing(missingForSignature(report));
   assertNothingMissing(signerName.trim() ? [] : ["SIGNER_MISSING"]);
   return {

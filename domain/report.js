@@ -1,7 +1,7 @@
 // What a report is made of, and what it needs.
 import { LIMITS } from "./limits.js";
-import { entryProblems } from "./time.js";
-import { typingProblem } from "./typing.js";
+import { entryMinutes, entryProblems } from "./time.js";
+import { hasOverlongText, typingProblem } from "./typing.js";
 
 export const REPORT_TYPES = ["worktime", "assembly"];
 
@@ -67,7 +67,17 @@ export const missingForSignature = (report) =>
   codesThatApply({
     ENTRIES_INVALID: hasFaultyRow(report.entries, entryProblems),
     MATERIALS_INVALID: hasFaultyRow(materialsOf(report), materialProblems),
+    TEXT_TOO_LONG: [report, ...report.entries, ...materialsOf(report)].some(hasOverlongText),
   });
+
+/** All that a signature vouches for, as a text to compare. */
+export const wordingOf = (report) =>
+  JSON.stringify([
+    [report.projectId, report.type, report.date, report.description],
+    report.entries.map((entry) => [entry.start, entry.end, entryMinutes(entry), entry.activity]),
+    materialsOf(report).map((line) => [line.description, line.quantity, line.unit]),
+    attachmentsOfKind(report, "photo").map(({ id }) => id),
+  ]);
 
 /** The codes of all that stands in the way of "Save draft". */
 export const missingForDraft = (report) =>

@@ -1,5 +1,6 @@
 // Reads what people type. Each reader answers { value }, null for an empty field, or { problem }.
 import { LIMITS } from "./limits.js";
+import { cleanText } from "./text.js";
 
 const reader = (read) => (typed) => {
   const text = typed.normalize("NFKC").trim().toLowerCase();
@@ -65,3 +66,16 @@ export function typeInto(row, field, text) {
 
 /** Why the text left in a row's field could not be read, if there is any. */
 export const typingProblem = (row, field) => READERS[field](row.typed?.[field] ?? "").problem;
+
+/**
+ * Puts free text into a field of a report or a row. A text longer than `max` stays whole under `typed`
+ * until it is shortened, while the field holds as much of it as the server takes.
+ */
+export const writeInto = (holder, field, text, max) => ({
+  ...holder,
+  [field]: cleanText(text.slice(0, max)),
+  typed: { ...holder.typed, [field]: text.length > max ? text : undefined },
+});
+
+export const hasOverlongText = ({ typed = {} }) =>
+  Boolean(typed.description ?? typed.activity ?? typed.unit);

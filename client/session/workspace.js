@@ -20,8 +20,8 @@ export async function openWorkspace(services, account, { onUser, onEnded, onCont
 
     reports: {
       ...reports,
-      /** `image` is the bytes of a PNG. */
-      sign: (id, { signerName, image }) =>
+      /** `image` is the bytes of a PNG, and `shown` the report as the signer saw it. */
+      sign: (id, { signerName, image, shown }) =>
         reports.addFile(
           id,
           { kind: "signature", bytes: image, mimeType: "image/png" },
@@ -32,6 +32,7 @@ export async function openWorkspace(services, account, { onUser, onEnded, onCont
                 signerName,
                 signedAt: localTimestamp(now),
                 attachment,
+                shown,
               }),
           },
         ),

@@ -9,7 +9,7 @@ import { expectInPull, insist, learn, noteFiles } from "./serverNews.js";
 const withoutTyped = ({ typed: _typed, ...row }) => row;
 
 const bodyOf = (content, history) => ({
-  ...content,
+  ...withoutTyped(content),
   version: history.length,
   history,
   status: isHandedIn(content) ? "submitted" : content.status,

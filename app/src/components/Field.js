@@ -4,18 +4,29 @@ import { colors } from "../assets/theme";
 import FieldFrame, { inputStyle } from "./FieldFrame";
 
 /** A text field. `before` and `after` stand inside its box; other props go to the TextInput. */
-const Field = ({ label, hint, problem, before, after, style, onFocus, onBlur, ...props }) => {
+const Field = ({
+  label,
+  hint,
+  problem,
+  isFaulty = Boolean(problem),
+  before,
+  after,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}) => {
   const [isFocused, setIsFocused] = useState(false);
   const track = (focused, listener) => (event) => {
     setIsFocused(focused);
     listener?.(event);
   };
   return (
-    <FieldFrame {...{ label, hint, problem, isFocused, style }}>
+    <FieldFrame {...{ label, hint, problem, isFaulty, isFocused, style }}>
       {before}
       <TextInput
         aria-label={label}
-        aria-invalid={Boolean(problem)}
+        aria-invalid={isFaulty}
         placeholderTextColor={colors.placeholder}
         cursorColor={colors.accent}
         onFocus={track(true, onFocus)}

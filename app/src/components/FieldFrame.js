@@ -3,18 +3,31 @@ import { colors, radius, size, space, tones, type } from "../assets/theme";
 import errorText from "./errorText";
 import Text from "./Text";
 
-/** The label, box and message that every kind of field has. `problem` is `{ code }`. */
-const FieldFrame = ({ label, hint, problem, isFocused, style, children }) => (
+export const FieldMessage = ({ text }) => (
+  <Text kind="detail" role="alert" color={tones.failed.text}>
+    {text}
+  </Text>
+);
+
+/**
+ * The label, box and message that every kind of field has. `problem` is `{ code }`; `isFaulty` alone
+ * marks a field whose message stands elsewhere.
+ */
+const FieldFrame = ({
+  label,
+  hint,
+  problem,
+  isFaulty = Boolean(problem),
+  isFocused,
+  style,
+  children,
+}) => (
   <View style={[styles.frame, style]}>
     {label ? <Text kind="label">{label}</Text> : null}
-    <View style={[styles.box, isFocused && styles.focused, problem && styles.faulty]}>
+    <View style={[styles.box, isFocused && styles.focused, isFaulty && styles.faulty]}>
       {children}
     </View>
-    {problem && (
-      <Text kind="detail" role="alert" color={tones.failed.text}>
-        {errorText(problem)}
-      </Text>
-    )}
+    {problem && <FieldMessage text={errorText(problem)} />}
     {hint && !problem ? <Text kind="detail">{hint}</Text> : null}
   </View>
 );
