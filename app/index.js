@@ -1,9 +1,4 @@
-import "intl-pluralrules";
-import { createRuntime } from "@oranota/client";
-import { registerRootComponent } from "expo";
-import App from "./src/App";
+import launch from "./src/launch";
 import deviceServices from "./src/libs";
 
-const runtime = createRuntime(deviceServices);
-
-registerRootComponent(() => <App runtime={runtime} />);
+launch(deviceServices);
