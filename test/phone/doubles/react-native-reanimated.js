@@ -1,0 +1,2 @@
+// Only the bottom sheet animates. Gesture Handler looks for this library, and does without it.
+export {};
