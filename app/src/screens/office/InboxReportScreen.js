@@ -1,5 +1,31 @@
+import { useTranslation } from "react-i18next";
+import OfficePage from "../../components/OfficePage";
+import ReportSummary from "../../components/ReportSummary";
 import Screen from "../../components/Screen";
+import { ReceiptCard, ReviewActions, useInboxReport } from "../../features/inbox";
 
-const InboxReportScreen = ({ route }) => <Screen title={route.name} />;
+/** `Frame` is `Screen`, or the pane beside the inbox. */
+export const InboxReport = ({ id, Frame, onClose }) => {
+  const { t } = useTranslation();
+  const page = useInboxReport(id);
+  return (
+    <Frame
+      title={t("inbox.report")}
+      footer={page.data && <ReviewActions report={page.data} />}
+      onClose={onClose}
+    >
+      <OfficePage page={page}>
+        {(report) => (
+          <>
+            <ReceiptCard report={report} />
+            <ReportSummary report={report} />
+          </>
+        )}
+      </OfficePage>
+    </Frame>
+  );
+};
+
+const InboxReportScreen = ({ route }) => <InboxReport id={route.params.id} Frame={Screen} />;
 
 export default InboxReportScreen;

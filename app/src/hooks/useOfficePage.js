@@ -1,0 +1,51 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useSelector } from "react-redux";
+import queryKeys from "./queryKeys";
+import useWorkspace from "./useWorkspace";
+
+const REFRESH_MS = 15_000;
+
+/**
+ * The server's answer to a `request` of the office, kept fresh while its screen shows. Without the
+ * server, `data` is the last answer that this device got, and `staleSince` is when it came.
+ */
+const useOfficePage = (request, options) => {
+  const { api, officePages } = useWorkspace();
+  const isFocused = useIsFocused();
+  const isOnline = useSelector((state) => state.connection.connection === "online");
+  const key = JSON.stringify(request);
+
+  const { data, error, isPending, dataUpdatedAt, errorUpdatedAt, refetch } = useQuery({
+    queryKey: queryKeys.office("server", request),
+    async queryFn() {
+      const answer = await api.call(request);
+      // A full disk is no reason to keep the answer from the screen.
+      await Promise.allSettled([officePages.put(key, answer)]);
+      return answer;
+    },
+    enabled: isFocused,
+    staleTime: 0,
+    refetchInterval: REFRESH_MS,
+    ...options,
+  });
+  useEffect(() => {
+    if (isOnline && isFocused) refetch({ cancelRefetch: false });
+  }, [isOnline, isFocused, refetch]);
+
+  const isCutOff = !isOnline || errorUpdatedAt > dataUpdatedAt;
+  const { data: stored } = useQuery({
+    queryKey: queryKeys.office("stored", request),
+    queryFn: () => officePages.get(key),
+    enabled: isCutOff && !dataUpdatedAt,
+    gcTime: 0,
+  });
+
+  const last = dataUpdatedAt ? { answer: data, fetchedAt: dataUpdatedAt } : stored;
+  return isCutOff
+    ? { data: last?.answer, staleSince: last?.fetchedAt, error, isPending, refetch }
+    : { data, isPending, refetch };
+};
+
+export default useOfficePage;
