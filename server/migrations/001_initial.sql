@@ -132,6 +132,12 @@ CREATE TABLE reports (
   CHECK ((received_at IS NOT NULL) = (status IN ('submitted', 'reviewed')))
 );
 CREATE INDEX ON reports (user_id, feed_position);
+-- The office's order, under each of its filters. The first also holds all that its sums need.
+CREATE INDEX ON reports (org_id, date, created_at, id)
+  INCLUDE (user_id, project_id, status, type, total_minutes) WHERE received_at IS NOT NULL;
+CREATE INDEX ON reports (org_id, status, date, created_at, id) WHERE received_at IS NOT NULL;
+CREATE INDEX ON reports (user_id, date, created_at, id) WHERE received_at IS NOT NULL;
+CREATE INDEX ON reports (project_id, date, created_at, id) WHERE received_at IS NOT NULL;
 
 CREATE TABLE attachments (
   report_id uuid NOT NULL REFERENCES reports,
@@ -162,6 +168,8 @@ CREATE TABLE dispatches (
   error_code text,
   error text,
   refused_recipients text[] NOT NULL DEFAULT '{}',
+  -- Those for whom the mail server has taken it. A further attempt leaves them out.
+  served_recipients text[] NOT NULL DEFAULT '{}',
   attempts integer NOT NULL DEFAULT 0,
   -- When a sender may next take it. Taking it moves this ahead, so a dead sender's claim expires.
   due_at timestamptz NOT NULL,

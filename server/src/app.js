@@ -10,6 +10,7 @@ import documentRoutes from "./features/documents/routes.js";
 import healthRoutes from "./features/health/routes.js";
 import inboxRoutes from "./features/inbox/routes.js";
 import mailRoutes from "./features/mail/routes.js";
+import printRoutes from "./features/print/routes.js";
 import projectRoutes from "./features/projects/routes.js";
 import reportRoutes from "./features/reports/routes.js";
 import statisticsRoutes from "./features/statistics/routes.js";
@@ -30,6 +31,7 @@ const FEATURES = [
   mailRoutes,
   inboxRoutes,
   statisticsRoutes,
+  printRoutes,
 ];
 
 /**

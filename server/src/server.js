@@ -1,4 +1,5 @@
 import { buildApp } from "./app.js";
+import { startMailSender } from "./features/mail/sender.js";
 import { createPool, migrate } from "./libs/database.js";
 import { createMailer } from "./libs/mailer.js";
 import { createMediaStore } from "./libs/mediaStore.js";
@@ -16,7 +17,11 @@ export async function createServer(settings, { clock = systemClock, ...options }
     throw error;
   }
   const { publicUrl, trustProxy } = settings;
-  const mailer = createMailer(settings);
-  const app = buildApp({ pool, media, mailer, clock, publicUrl, trustProxy, ...options });
-  return app.addHook("onClose", () => pool.end());
+  const services = { pool, media, mailer: createMailer(settings), clock, publicUrl };
+  const app = buildApp({ ...services, trustProxy, ...options });
+  const mailSender = startMailSender(services, app.log);
+  return app.addHook("onClose", async () => {
+    await mailSender.stop();
+    await pool.end();
+  });
 }

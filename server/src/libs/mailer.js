@@ -22,6 +22,7 @@ export function createMailer({ smtpUrl, mailFrom }) {
     );
   return {
     isSetUp: Boolean(transport),
+    from: mailFrom,
     async send(message) {
       if (!transport) throw new Refusal("MAIL_NOT_SET_UP");
       return transport.sendMail(message);

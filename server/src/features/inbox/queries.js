@@ -1,17 +1,19 @@
 import { firstRow, rows } from "../../libs/database.js";
-import { REPORT_COLUMNS } from "../reports/queries.js";
 import { matching } from "./filter.js";
 
-/** Newest first, after the report that `cursor` names. A received report never changes its place. */
-export function listReceivedReports(db, orgId, { cursor, ...filter }, limit) {
+/**
+ * Reports by work date and then creation, in the `order` "ASC" or "DESC", from after the one that
+ * `cursor` names. A received report never changes its place, so paging neither skips nor repeats.
+ */
+export function listReceivedReports(db, orgId, { cursor, ...filter }, { columns, order, limit }) {
   const { where, values } = matching(orgId, filter);
-  const afterCursor = `AND (r.date, r.created_at, r.id) <
-    (SELECT date, created_at, id FROM reports WHERE org_id = $1 AND id = $${values.length + 2})`;
+  const afterCursor = `AND (r.date, r.created_at, r.id) ${order === "ASC" ? ">" : "<"}
+    (SELECT date, created_at, id FROM reports WHERE org_id = $1 AND id = $${values.length + 1})`;
   return rows(
     db,
-    `SELECT ${REPORT_COLUMNS} FROM reports r WHERE ${where} ${cursor ? afterCursor : ""}
-     ORDER BY r.date DESC, r.created_at DESC, r.id DESC LIMIT $${values.length + 1}`,
-    [...values, limit, ...(cursor ? [cursor] : [])],
+    `SELECT ${columns} FROM reports r WHERE ${where} ${cursor ? afterCursor : ""}
+     ORDER BY r.date ${order}, r.created_at ${order}, r.id ${order} LIMIT ${limit}`,
+    cursor ? [...values, cursor] : values,
   );
 }
 

@@ -1,5 +1,6 @@
 import { idField } from "@oranota/domain";
 import { presentReport } from "../reports/present.js";
+import { REPORT_COLUMNS } from "../reports/queries.js";
 import { filtered } from "./filter.js";
 import { findFilterChoices, listReceivedReports, sumReceivedReports } from "./queries.js";
 
@@ -9,7 +10,11 @@ export default async function inboxRoutes(app, services) {
   const { pool } = services;
 
   app.get("/admin/reports", filtered({ cursor: idField.optional() }), async ({ user, query }) => {
-    const found = await listReceivedReports(pool, user.orgId, query, PAGE_ROWS + 1);
+    const found = await listReceivedReports(pool, user.orgId, query, {
+      columns: REPORT_COLUMNS,
+      order: "DESC",
+      limit: PAGE_ROWS + 1,
+    });
     const page = found.slice(0, PAGE_ROWS);
     return {
       reports: await Promise.all(page.map((row) => presentReport(services, row))),

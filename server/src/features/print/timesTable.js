@@ -1,0 +1,37 @@
+import { entryMinutes } from "@oranota/domain";
+import { createTable } from "../../libs/pdf/blocks.js";
+
+/**
+ * A table of time entries that ends in their total. `add(entry, leadingCells, heading)` fills the
+ * `leadingColumns`, and puts the heading above the entry's activity.
+ */
+export function createTimesTable({ paper, t, formats }, textTitle, leadingColumns = []) {
+  const table = createTable(paper, [
+    ...leadingColumns,
+    { title: t("print.time"), width: 76 },
+    { title: textTitle },
+    { title: t("common.field.breakMinutes"), width: 60, isRight: true },
+    { title: t("print.duration"), width: 80, isRight: true },
+  ]);
+  let total = 0;
+  return {
+    add(entry, leadingCells = [], heading = "") {
+      const minutes = entryMinutes(entry);
+      total += minutes;
+      table.add([
+        ...leadingCells,
+        {
+          body: formats.timeSpan({ start: entry.start, end: entry.end }),
+          detail: entry.crossesMidnight ? `(${t("common.nextDay")})` : "",
+        },
+        { strong: heading, body: entry.activity, detail: formats.clockChange(entry) },
+        String(entry.breakMinutes || "–"),
+        formats.duration(minutes),
+      ]);
+    },
+    end() {
+      const between = Array(leadingColumns.length + 2).fill("");
+      return table.end([t("common.field.total"), ...between, formats.duration(total)]);
+    },
+  };
+}

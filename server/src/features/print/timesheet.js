@@ -1,0 +1,83 @@
+import { setImmediate } from "node:timers/promises";
+import { formatsFor, LIMITS, referenceOf, Refusal, translator } from "@oranota/domain";
+import { createTable, paragraph } from "../../libs/pdf/blocks.js";
+import { PAGE_BREAK } from "../../libs/pdf/pages.js";
+import { createStationery } from "./stationery.js";
+import { createTimesTable } from "./timesTable.js";
+
+async function withinLimit(batches) {
+  const reports = [];
+  let rows = 0;
+  for await (const batch of batches) {
+    reports.push(...batch);
+    for (const { entries } of batch) rows += entries.length;
+    if (rows > LIMITS.timesheetRows) throw new Refusal("TOO_MANY_ROWS");
+  }
+  return reports;
+}
+
+/** By id, as two workers may share a name, and under the name on their latest report. */
+function byWorker(reports, language) {
+  const groups = new Map(reports.map(({ userId }) => [userId, []]));
+  for (const report of reports) groups.get(report.userId).push(report);
+  return Array.from(groups.values(), (own) => ({
+    name: own.at(-1).workerName,
+    email: own.at(-1).workerEmail,
+    reports: own,
+  })).sort((a, b) => a.name.localeCompare(b.name, language));
+}
+
+function overview({ paper, t, formats }, workers, reports) {
+  const sums = (some) => [
+    formats.number(some.length),
+    formats.duration(some.reduce((sum, report) => sum + report.totalMinutes, 0)),
+  ];
+  const table = createTable(paper, [
+    { title: t("common.field.worker") },
+    { title: t("common.tabs.Reports"), width: 60, isRight: true },
+    { title: t("print.duration"), width: 100, isRight: true },
+  ]);
+  for (const worker of workers) table.add([worker.name, ...sums(worker.reports)]);
+  return table.end([t("common.field.total"), ...sums(reports)]);
+}
+
+async function timesOf(sheet, { name, email, reports }) {
+  const { t, formats } = sheet;
+  const table = createTimesTable(
+    sheet,
+    `${t("common.field.project")} / ${t("common.field.activity")}`,
+    [{ title: t("common.field.date"), width: 80 }],
+  );
+  for (const report of reports) {
+    const day = { body: formats.day(report.date), detail: referenceOf(report) };
+    const project = [report.projectNumber, report.projectName].filter(Boolean).join(" · ");
+    for (const entry of report.entries) table.add(entry, [day], project);
+    // Measuring thousands of rows takes a while, and other requests must not wait for it.
+    await setImmediate();
+  }
+  return sheet.section({ heading: name, detail: email }, table.end());
+}
+
+async function contentOf(sheet, workers, reports) {
+  const summary = (blocks) => sheet.section(sheet.t("common.field.workingTime"), blocks);
+  if (workers.length === 0) return summary(paragraph(sheet.paper, sheet.t("print.noReports")));
+  if (workers.length === 1) return timesOf(sheet, workers[0]);
+  const parts = [summary(overview(sheet, workers, reports))];
+  // Each worker's pages can be handed out on their own.
+  for (const worker of workers) parts.push(PAGE_BREAK, await timesOf(sheet, worker));
+  return parts.flat();
+}
+
+/** Yields the PDF of a filter's time entries. It refuses too many before its first byte. */
+export async function* timesheetPdf(batches, { firm, language, filter }) {
+  const [t, formats] = [translator(language), formatsFor(language)];
+  const reports = await withinLimit(batches);
+  const range = [filter.from ?? reports[0]?.date, filter.to ?? reports.at(-1)?.date];
+  const subtitle = range.filter(Boolean).map(formats.date).join(" – ");
+  const sheet = createStationery({ firm, language, title: t("print.timesheet"), subtitle });
+  const facts = [
+    [t("common.field.project"), filter.projectId && reports.at(-1)?.projectName],
+    [t("common.field.status"), filter.status && t(`common.status.${filter.status}`)],
+  ];
+  yield* sheet.print(facts, await contentOf(sheet, byWorker(reports, language), reports));
+}
