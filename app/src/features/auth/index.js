@@ -1,1 +1,10 @@
+export { default as AcceptInvitation } from "./components/AcceptInvitation";
+export { default as AccountFields } from "./components/AccountFields";
+export { default as Introduction } from "./components/Introduction";
+export { default as PasswordField } from "./components/PasswordField";
+export { default as PasteLink } from "./components/PasteLink";
+export { default as useAskForPasswordLink } from "./hooks/useAskForPasswordLink";
+export { default as useChangePassword } from "./hooks/useChangePassword";
+export { default as useChoosesServer } from "./hooks/useChoosesServer";
 export { default as useSignIn } from "./hooks/useSignIn";
+export { default as useVisitorForm } from "./hooks/useVisitorForm";

@@ -1,41 +1,54 @@
 import { signInSchema } from "@oranota/domain";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
-import Field from "../../components/Field";
 import Note from "../../components/Note";
 import Screen from "../../components/Screen";
-import { useSignIn } from "../../features/auth";
-import useForm from "../../hooks/useForm";
+import {
+  AccountFields,
+  PasswordField,
+  useChoosesServer,
+  useSignIn,
+  useVisitorForm,
+} from "../../features/auth";
 
-const SignInScreen = () => {
+const SignInScreen = ({ route, navigation }) => {
   const { t } = useTranslation();
-  const form = useForm(signInSchema, { email: "", password: "" });
+  const isPhoneApp = useChoosesServer();
+  const form = useVisitorForm(signInSchema, { ...route.params, password: "" });
+  const { password, ...account } = form.values;
+  const passwordInput = useRef(null);
   const signIn = useSignIn();
 
   function send() {
     const credentials = form.check();
-    if (credentials) signIn.mutate(credentials);
+    if (credentials && !signIn.isPending) signIn.mutate(credentials);
   }
 
   return (
     <Screen title={t("auth.signIn")}>
-      <Card>
-        <Field
-          label={t("common.field.email")}
-          inputMode="email"
-          autoCapitalize="none"
-          {...form.field("email")}
+      <Card role="form">
+        <AccountFields
+          form={form}
+          onSubmit={() => (password ? send() : passwordInput.current.focus())}
         />
-        <Field
-          label={t("auth.password")}
-          secureTextEntry
-          onSubmitEditing={send}
-          {...form.field("password")}
-        />
+        <PasswordField ref={passwordInput} onSubmitEditing={send} {...form.field("password")} />
         <Note error={signIn.error} />
         <Button look="main" label={t("auth.signIn")} isBusy={signIn.isPending} onPress={send} />
       </Card>
+      <Button
+        look="plain"
+        label={t("auth.forgotPassword")}
+        onPress={() => navigation.navigate("ForgotPassword", account)}
+      />
+      {isPhoneApp && (
+        <Button
+          look="plain"
+          label={t("auth.haveLink")}
+          onPress={() => navigation.navigate("Invitation")}
+        />
+      )}
     </Screen>
   );
 };
