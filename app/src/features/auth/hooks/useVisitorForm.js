@@ -6,8 +6,12 @@ import useChoosesServer from "./useChoosesServer";
 /** A form for somebody who is not signed in. On a phone it has a `server` too, at first the last one. */
 const useVisitorForm = (schema, initialValues) => {
   const { server } = useAccount();
-  const fullSchema = useChoosesServer() ? schema.extend({ server: serverField }) : schema;
-  return useForm(fullSchema, { server, email: "", ...initialValues });
+  const choosesServer = useChoosesServer();
+  return useForm(choosesServer ? schema.extend({ server: serverField }) : schema, {
+    email: "",
+    ...(choosesServer && { server }),
+    ...initialValues,
+  });
 };
 
 export default useVisitorForm;
