@@ -60,7 +60,7 @@ function valuesIn(folder, kind) {
   };
 }
 
-function switchableNetwork() {
+export function switchableNetwork() {
   const state = createObservable({ isConnected: true });
   return {
     set: (isConnected) => state.set({ isConnected }),
