@@ -31,8 +31,7 @@ export function startMailSender(services, log) {
       return { accepted, errors: rejectedErrors };
     } catch (error) {
       warn(error);
-      const areAllRefused = error.command === "RCPT TO" && error.rejectedErrors;
-      return { accepted: [], errors: areAllRefused ? error.rejectedErrors : [error] };
+      return { accepted: [], errors: error.rejectedErrors ?? [error] };
     }
   }
 

@@ -47,8 +47,7 @@ const entryColumns = (formats) => ({
 const dialectOf = (language) => ({
   delimiter: language === "en" ? "," : ";",
   record_delimiter: "windows",
-  // The other languages' delimiter too, or a spreadsheet set to it could start a cell in mid-text.
-  quoted_match: language === "en" ? /[\r\n\t;]/ : /[\r\n\t]|,(?!\d)/,
+  quoted_match: /[\r\n]/,
   escape_formulas: true,
   cast: {
     // Spaces would hide a formula's first sign from the check.

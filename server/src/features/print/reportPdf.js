@@ -23,7 +23,7 @@ const LACK_HEIGHT = 56;
 const filled = (rows) => rows.filter((line) => !isBlankRow(line));
 
 function times(sheet, report) {
-  const table = createTimesTable(sheet, sheet.t("common.field.activity"));
+  const table = createTimesTable(sheet, { textTitle: sheet.t("common.field.activity") });
   for (const entry of filled(report.entries)) table.add(entry);
   return table.end();
 }

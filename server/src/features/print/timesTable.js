@@ -5,14 +5,18 @@ import { createTable } from "../../libs/pdf/blocks.js";
  * A table of time entries that ends in their total. `add(entry, leadingCells, heading)` fills the
  * `leadingColumns`, and puts the heading above the entry's activity.
  */
-export function createTimesTable({ paper, t, formats }, textTitle, leadingColumns = []) {
-  const table = createTable(paper, [
+export function createTimesTable(
+  { paper, t, formats },
+  { textTitle, leadingColumns = [], caption },
+) {
+  const columns = [
     ...leadingColumns,
-    { title: t("print.time"), width: 76 },
+    { title: t("print.time"), width: 72 },
     { title: textTitle },
     { title: t("common.field.breakMinutes"), width: 60, isRight: true },
     { title: t("print.duration"), width: 80, isRight: true },
-  ]);
+  ];
+  const table = createTable(paper, columns, caption);
   let total = 0;
   return {
     add(entry, leadingCells = [], heading = "") {
@@ -29,9 +33,6 @@ export function createTimesTable({ paper, t, formats }, textTitle, leadingColumn
         formats.duration(minutes),
       ]);
     },
-    end() {
-      const between = Array(leadingColumns.length + 2).fill("");
-      return table.end([t("common.field.total"), ...between, formats.duration(total)]);
-    },
+    end: () => table.end([t("common.field.total"), formats.duration(total)]),
   };
 }

@@ -1,7 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { formatsFor, LIMITS, referenceOf, Refusal, translator } from "@oranota/domain";
 import { createTable, paragraph } from "../../libs/pdf/blocks.js";
-import { PAGE_BREAK } from "../../libs/pdf/pages.js";
+import { gap, PAGE_BREAK } from "../../libs/pdf/pages.js";
 import { createStationery } from "./stationery.js";
 import { createTimesTable } from "./timesTable.js";
 
@@ -28,26 +28,25 @@ function byWorker(reports, language) {
 }
 
 function overview({ paper, t, formats }, workers, reports) {
-  const sums = (some) => [
-    formats.number(some.length),
-    formats.duration(some.reduce((sum, report) => sum + report.totalMinutes, 0)),
-  ];
+  const duration = (some) =>
+    formats.duration(some.reduce((sum, report) => sum + report.totalMinutes, 0));
   const table = createTable(paper, [
     { title: t("common.field.worker") },
     { title: t("common.tabs.Reports"), width: 60, isRight: true },
-    { title: t("print.duration"), width: 100, isRight: true },
+    { title: t("print.duration"), width: 110, isRight: true },
   ]);
-  for (const worker of workers) table.add([worker.name, ...sums(worker.reports)]);
-  return table.end([t("common.field.total"), ...sums(reports)]);
+  for (const { name, reports: own } of workers)
+    table.add([name, formats.number(own.length), duration(own)]);
+  return table.end([t("common.field.total"), duration(reports)]);
 }
 
 async function timesOf(sheet, { name, email, reports }) {
-  const { t, formats } = sheet;
-  const table = createTimesTable(
-    sheet,
-    `${t("common.field.project")} / ${t("common.field.activity")}`,
-    [{ title: t("common.field.date"), width: 80 }],
-  );
+  const { paper, t, formats } = sheet;
+  const table = createTimesTable(sheet, {
+    caption: [...paragraph(paper, { heading: name, detail: email }), gap(4)],
+    leadingColumns: [{ title: t("common.field.date"), width: 80 }],
+    textTitle: `${t("common.field.project")} / ${t("common.field.activity")}`,
+  });
   for (const report of reports) {
     const day = { body: formats.day(report.date), detail: referenceOf(report) };
     const project = [report.projectNumber, report.projectName].filter(Boolean).join(" · ");
@@ -55,13 +54,13 @@ async function timesOf(sheet, { name, email, reports }) {
     // Measuring thousands of rows takes a while, and other requests must not wait for it.
     await setImmediate();
   }
-  return sheet.section({ heading: name, detail: email }, table.end());
+  return table.end();
 }
 
 async function contentOf(sheet, workers, reports) {
   const summary = (blocks) => sheet.section(sheet.t("common.field.workingTime"), blocks);
   if (workers.length === 0) return summary(paragraph(sheet.paper, sheet.t("print.noReports")));
-  if (workers.length === 1) return timesOf(sheet, workers[0]);
+  if (workers.length === 1) return [gap(12), ...(await timesOf(sheet, workers[0]))];
   const parts = [summary(overview(sheet, workers, reports))];
   // Each worker's pages can be handed out on their own.
   for (const worker of workers) parts.push(PAGE_BREAK, await timesOf(sheet, worker));

@@ -19,6 +19,8 @@ export function across(columns) {
   });
 }
 
+const TOTAL_COLUMNS = across([{}, { isRight: true }]);
+
 export const rule = (paper, color = COLORS.hairline, height = 0.5, width = PAGE.width) => [
   { height, draw: (y) => paper.drawBox(color, PAGE.left, y, width, height) },
 ];
@@ -59,26 +61,32 @@ const closed = (lines, ...below) => [
 ];
 
 /**
- * A table whose columns have a `title`, and may have a `width` and be `isRight`. Its head is
- * repeated on each page. Fill it with `add(cells)`; `end(totalCells)` gives the blocks.
+ * A table whose columns have a `title`, and may have a `width` and be `isRight`. The titles and the
+ * `caption` blocks are repeated on each page. Fill it with `add(cells)`; `end()` gives the blocks.
  */
-export function createTable(paper, definitions) {
+export function createTable(paper, definitions, caption = []) {
   const columns = across(definitions);
-  const ruled = (cells, style, line) => [
+  const ruled = (lines, line) => [
     ...keptWithNext([gap(CELL_PADDING)]),
-    ...closed(row(paper, columns, cells, style), gap(CELL_PADDING), ...line),
+    ...closed(lines, gap(CELL_PADDING), ...line),
   ];
-  const strongRule = rule(paper, COLORS.text, 0.75);
+  const [hairline, strongRule] = [rule(paper), rule(paper, COLORS.text, 0.75)];
   const titles = columns.map(({ title }) => title);
-  const head = keptWithNext(ruled(titles, "detail", strongRule));
+  const head = keptWithNext([
+    ...caption,
+    ...ruled(row(paper, columns, titles, "detail"), strongRule),
+  ]);
   const blocks = [...head];
   return {
     add(cells) {
-      for (const block of ruled(cells, "body", rule(paper))) blocks.push({ ...block, head });
+      for (const block of ruled(row(paper, columns, cells), hairline))
+        blocks.push({ ...block, head });
     },
-    end: (total) =>
-      total
-        ? [...blocks.slice(0, -1), ...keptWithNext(strongRule), ...ruled(total, "strong", [])]
-        : blocks,
+    /** `total` is a label and a figure for a last row, which never stands alone on a page. */
+    end(total) {
+      if (!total) return blocks;
+      const foot = ruled(row(paper, TOTAL_COLUMNS, total, "strong"), []);
+      return [...blocks.slice(0, -1), ...keptWithNext(strongRule), ...foot];
+    },
   };
 }
