@@ -15,6 +15,7 @@ import projectRoutes from "./features/projects/routes.js";
 import reportRoutes from "./features/reports/routes.js";
 import statisticsRoutes from "./features/statistics/routes.js";
 import userRoutes from "./features/users/routes.js";
+import answerHeaders from "./plugins/answerHeaders.js";
 import browserApp from "./plugins/browserApp.js";
 import refusals, { sendRefusal } from "./plugins/refusals.js";
 import signIn from "./plugins/signIn.js";
@@ -48,9 +49,7 @@ export function buildApp({ logger = false, trustProxy = false, webRoot, ...servi
     frameworkErrors: sendRefusal,
     return503OnClosing: false,
   });
-  app.addHook("onRequest", async (request, reply) => {
-    reply.header("cache-control", "no-store");
-  });
+  app.register(answerHeaders);
   app.register(refusals);
   app.register(cookie);
   app.register(multipart);
