@@ -47,7 +47,7 @@ export default defineConfig([
   globalIgnores(["**/dist", "**/.expo"]),
   js.configs.recommended,
   {
-    files: ["{server,dev,test,bench}/**", "*.js", "app/*.config.js", "**/*.test.js"],
+    files: ["{server,dev,test,bench}/**", "*.js", "app/*.{config.js,mjs}", "**/*.test.js"],
     languageOptions: { globals: globals.node },
   },
   { files: ["{domain,client}/**"], languageOptions: { globals: globals["shared-node-browser"] } },
