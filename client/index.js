@@ -3,4 +3,8 @@ export { createQueue } from "./queue.js";
 export { createRuntime } from "./runtime.js";
 export { isUnanswered } from "./session/http.js";
 export { extensionOf } from "./store/folder.js";
+export { partPath } from "./store/takes.js";
 export { multipartRequest } from "./sync/multipart.js";
+export { VOICE_FORMAT } from "./voice/format.js";
+export { isDeadSilent, peaksOf } from "./voice/levels.js";
+export { isMicrophoneOn, METER_BARS } from "./voice/recorder.js";

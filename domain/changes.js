@@ -2,6 +2,7 @@
 import { Refusal } from "./errors.js";
 import {
   exceededLimits,
+  hasRoomForVoiceNote,
   isBlankRow,
   isHandedIn,
   materialsOf,
@@ -50,6 +51,11 @@ export function edit(report, fields) {
 
 export const attach = (report, attachment) =>
   edit(report, { attachments: [...report.attachments, attachment] });
+
+export function assertRoomForVoiceNote(report, unfinishedCount) {
+  assertDraft(report);
+  if (!hasRoomForVoiceNote(report, unfinishedCount)) throw new Refusal("TOO_MANY_VOICE_NOTES");
+}
 
 export const detach = (report, attachmentId) =>
   edit(report, { attachments: report.attachments.filter(({ id }) => id !== attachmentId) });

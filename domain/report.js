@@ -40,6 +40,16 @@ export const referenceOf = ({ id, date }) =>
 export const attachmentsOfKind = ({ attachments }, kind) =>
   attachments.filter((attachment) => attachment.kind === kind);
 
+/** The code of why an attachment can be had neither from this device nor from the server, or null. */
+export function absenceOf({ localPath, uploadState }) {
+  if (localPath || uploadState === "uploaded") return null;
+  return uploadState === "failed" ? "FILE_MISSING" : "FILE_NOT_ARRIVED";
+}
+
+/** Whether one more recording may begin, beside those that are not yet attached. */
+export const hasRoomForVoiceNote = (report, unfinishedCount) =>
+  attachmentsOfKind(report, "voice").length + unfinishedCount < LIMITS.voiceNotes;
+
 /** A draft keeps its material lines when its type changes, but only an assembly report shows them. */
 export const materialsOf = (report) => (report.type === "assembly" ? report.materials : []);
 

@@ -2,6 +2,7 @@ import { localTimestamp, sign, submit } from "@oranota/domain";
 import { openStore } from "../store/store.js";
 import { createSyncEngine } from "../sync/engine.js";
 import { createMedia } from "../sync/media.js";
+import { createVoice } from "../voice/voice.js";
 import { createApi } from "./api.js";
 
 /** Opens all that belongs to one account, or to the demo, which has no `api` and no `sync`. */
@@ -11,18 +12,21 @@ export async function openWorkspace(services, account, { onUser, onEnded, onCont
   const api = isDemo ? null : createApi(services, account, { onUser, onEnded });
   const sync = api && createSyncEngine({ ...services, store, api, onContact });
   const media = createMedia({ ...services, store, api });
+  const voice = createVoice({ ...services, store, media, workspace: account.workspace });
   const { db, reports, projects, mails, outbox, refusals, officePages, notices, meta, files } =
     store;
 
   return {
     ...{ isDemo, api, sync, media, files, projects, mails, outbox, officePages, notices, meta },
+    voice,
     subscribe: db.subscribe,
 
     reports: {
       ...reports,
       /** `image` is the bytes of a PNG, and `shown` the report as the signer saw it. */
-      sign: (id, { signerName, image, shown }) =>
-        reports.addFile(
+      async sign(id, { signerName, image, shown }) {
+        await voice.settle(id);
+        return reports.addFile(
           id,
           { kind: "signature", bytes: image, mimeType: "image/png" },
           {
@@ -35,8 +39,17 @@ export async function openWorkspace(services, account, { onUser, onEnded, onCont
                 shown,
               }),
           },
-        ),
-      submit: (id) => reports.change(id, submit),
+        );
+      },
+      async submit(id) {
+        await voice.settle(id);
+        return reports.change(id, submit);
+      },
+      async remove(id) {
+        // A take that a full disk holds up must not keep the user from making room.
+        await Promise.allSettled([voice.settle(id)]);
+        return reports.remove(id);
+      },
     },
 
     refusals: {
@@ -51,7 +64,7 @@ export async function openWorkspace(services, account, { onUser, onEnded, onCont
     async close() {
       const stopped = sync?.stop();
       api?.close();
-      await stopped;
+      await Promise.all([stopped, voice.close()]);
       // If it cannot be counted, it is kept.
       const counts = await outbox.countOnlyHere().catch(() => null);
       await Promise.allSettled([db.close()]);

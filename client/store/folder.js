@@ -1,5 +1,6 @@
 // A file is in the folder before a row names it, and leaves only after the last such row has gone.
 import { onStorage } from "./database.js";
+import { withoutPartNumber } from "./takes.js";
 
 // A phone's player and viewer go by the extension.
 const EXTENSIONS = {
@@ -46,8 +47,9 @@ export function createFolder({ db, files, crypto }) {
 
     /** Removes what a kill left behind. Only for the start, when nothing is being stored. */
     async sweep() {
-      const inUse = new Set((await db.all(PATHS_IN_USE)).map(({ path }) => path));
-      const strays = (await files.list()).filter((path) => !inUse.has(path));
+      const named = await db.all(`${PATHS_IN_USE} UNION ALL SELECT name FROM segments`);
+      const inUse = new Set(named.map(({ path }) => path));
+      const strays = (await files.list()).filter((path) => !inUse.has(withoutPartNumber(path)));
       await Promise.all(strays.map((path) => files.remove(path)));
     },
   };

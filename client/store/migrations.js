@@ -67,6 +67,16 @@ CREATE TABLE files (
 CREATE INDEX files_unsent ON files (report_id) WHERE server_state IS NOT 'uploaded';
 CREATE INDEX files_held ON files (path) WHERE path IS NOT NULL;
 
+-- Recorded stretches that are not yet a voice note. They outlive their report, so it is no foreign key.
+CREATE TABLE segments (
+  name TEXT PRIMARY KEY,
+  take_id TEXT NOT NULL,
+  report_id TEXT NOT NULL,
+  -- What the recorder's clock and meter have shown so far.
+  seconds REAL NOT NULL DEFAULT 0,
+  levels TEXT NOT NULL DEFAULT '[]'
+);
+
 CREATE TABLE mails (
   report_id TEXT NOT NULL REFERENCES reports ON DELETE CASCADE,
   id TEXT NOT NULL,

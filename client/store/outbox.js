@@ -131,8 +131,9 @@ export function createOutbox({ db, clock }) {
     /** How many reports and projects hold something that exists only on this device. */
     countOnlyHere: () =>
       db.first(
-        `SELECT count(DISTINCT o.report_id) AS reports, count(*) FILTER (WHERE o.kind = 'project') AS projects
-         FROM ${ITEMS} WHERE o.stage <> 3 OR f.path IS NOT NULL OR f.given_up`,
+        `SELECT count(DISTINCT report_id) AS reports, count(*) FILTER (WHERE kind = 'project') AS projects
+         FROM (SELECT o.report_id, o.kind FROM ${ITEMS} WHERE o.stage <> 3 OR f.path IS NOT NULL OR f.given_up
+           UNION ALL SELECT report_id, 'take' FROM segments)`,
       ),
 
     retry: (item) => requeue("DELETE FROM setbacks WHERE item = ?", [item]),

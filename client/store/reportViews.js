@@ -1,5 +1,6 @@
 // Reports as the screens show them.
 import { listMails } from "./mails.js";
+import { listTakes } from "./takes.js";
 
 // A report keeps the names that the server noted when it was submitted. Until then it follows its project.
 const named = (kept, current) =>
@@ -43,7 +44,7 @@ export function createReportViews({ db, isLocalOnly }) {
         return withSyncState(reader, reports);
       }),
 
-    /** The whole report with the state of its files and its `emails`, or null. */
+    /** The whole report with the state of its files, its `emails` and its unfinished `takes`, or null. */
     get: (id) =>
       db.read(async (reader) => {
         const row = await reader.first(
@@ -61,7 +62,13 @@ export function createReportViews({ db, isLocalOnly }) {
           ...files.find((file) => file.id === attachment.id),
           reportId: id,
         }));
-        return { ...content, ...summary, attachments, emails: await listMails(reader, id) };
+        return {
+          ...content,
+          ...summary,
+          attachments,
+          emails: await listMails(reader, id),
+          takes: await listTakes(reader, id),
+        };
       }),
   };
 }

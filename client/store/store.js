@@ -12,6 +12,7 @@ import { createProjects } from "./projects.js";
 import { createRefusals } from "./refusals.js";
 import { createReportChanges } from "./reportChanges.js";
 import { createReportViews } from "./reportViews.js";
+import { createTakes } from "./takes.js";
 
 // expo-sqlite sets none of these. A browser has no WAL and keeps its rollback journal.
 const PRAGMAS =
@@ -42,6 +43,7 @@ export async function openStore(services, name, { isLocalOnly = false } = {}) {
     db,
     files,
     reports: { ...createReportViews(parts), ...createReportChanges(parts) },
+    takes: createTakes({ db, files }),
     projects: createProjects(parts),
     mails: createMails(parts),
     outbox: createOutbox(parts),

@@ -1,4 +1,4 @@
-import { Refusal, TRANSFER } from "@oranota/domain";
+import { absenceOf, Refusal, TRANSFER } from "@oranota/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import queryKeys from "./queryKeys";
@@ -7,12 +7,12 @@ import useWorkspace from "./useWorkspace";
 /** `{ uri, error }` for a picture of a report, which is fetched if it is not on the device. */
 const useAttachmentUri = (attachment) => {
   const { media, files } = useWorkspace();
-  const { localPath, mimeType, uploadState } = attachment;
-  const isThere = Boolean(localPath) || uploadState === "uploaded";
+  const { mimeType } = attachment;
+  const absence = absenceOf(attachment);
   const { data: path, error } = useQuery({
     queryKey: queryKeys.attachment(attachment),
     queryFn: () => media.attachment(attachment),
-    enabled: isThere,
+    enabled: !absence,
     gcTime: 0,
     refetchInterval: ({ state }) => (state.error ? TRANSFER.pullIntervalMs : false),
   });
@@ -25,8 +25,7 @@ const useAttachmentUri = (attachment) => {
     return () => void link.then(({ release }) => release?.());
   }, [files, path, mimeType]);
 
-  if (!isThere)
-    return { error: new Refusal(uploadState === "failed" ? "FILE_MISSING" : "FILE_NOT_ARRIVED") };
+  if (absence) return { error: new Refusal(absence) };
   return path && linked.path === path ? linked : { error };
 };
 

@@ -1,7 +1,9 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 
+export const folderOf = (workspace) => new Directory(Paths.document, "workspaces", workspace);
+
 export default function files(workspace) {
-  const folder = new Directory(Paths.document, "workspaces", workspace);
+  const folder = folderOf(workspace);
   const fileAt = (path) => new File(folder, path);
 
   return {

@@ -1,29 +1,35 @@
 import crypto from "./crypto";
 import databases from "./databases";
 import files from "./files";
+import keepAwake from "./keepAwake";
 import lifecycle from "./lifecycle";
 import locale from "./locale";
 import location from "./location";
+import microphone from "./microphone";
 import network from "./network";
 import otherApps from "./otherApps";
 import preferences from "./preferences";
 import secrets from "./secrets";
 import server from "./server";
 import sharing from "./sharing";
+import speaker from "./speaker";
 import systemSettings from "./systemSettings";
 
 export default {
   crypto,
   databases,
   files,
+  keepAwake,
   lifecycle,
   locale,
   location,
+  microphone,
   network,
   otherApps,
   preferences,
   secrets,
   server,
   sharing,
+  speaker,
   systemSettings,
 };

@@ -7,7 +7,11 @@ const mirror = createSlice({
 });
 
 /** The state of an open workspace's long-running work, by its name in the store. */
-const WORKSPACE_STATES = { connection: (workspace) => workspace.sync?.state };
+const WORKSPACE_STATES = {
+  connection: (workspace) => workspace.sync?.state,
+  recording: ({ voice }) => voice.recorder.state,
+  takeFailures: ({ voice }) => voice.failures,
+};
 
 /** A store that mirrors the client's state for the screens. It holds no token. */
 export default function createMirrorStore({ session }) {

@@ -1,0 +1,2 @@
+export { default as VoiceNotes } from "./components/VoiceNotes";
+export { default as VoiceRecorder } from "./components/VoiceRecorder";
