@@ -31,3 +31,5 @@ export const contactSchema = z.object({
   phone: orElse(optionalLine(LIMITS.phone), ""),
   email: orElse(blankAsNull(emailField), ""),
 });
+
+export const documentSchema = z.object({ title: requiredLine(LIMITS.name) });

@@ -1,5 +1,6 @@
 import crypto from "./crypto";
 import databases from "./databases";
+import documentPicker from "./documentPicker";
 import files from "./files";
 import keepAwake from "./keepAwake";
 import lifecycle from "./lifecycle";
@@ -18,6 +19,7 @@ import systemSettings from "./systemSettings";
 export default {
   crypto,
   databases,
+  documentPicker,
   files,
   keepAwake,
   lifecycle,
