@@ -49,7 +49,7 @@ export function createPush(context, { isOnline, isStopped }) {
 
     function launch(item) {
       const others = [...running.values()];
-      const isUpload = isFile(item) && uploader.sendsBytes(item);
+      const isUpload = isFile(item) && uploader.isBulky(item);
       const { requests, uploads } = pace.lanes();
       if (running.has(item.item) || others.length >= requests) return;
       if (others.some(({ stage }) => stage < item.stage)) return;

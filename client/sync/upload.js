@@ -1,4 +1,4 @@
-import { Refusal } from "@oranota/domain";
+import { Refusal, TRANSFER } from "@oranota/domain";
 import { onStorage } from "../store/database.js";
 import { fileAnswer } from "./answers.js";
 import { multipartRequest } from "./multipart.js";
@@ -38,7 +38,9 @@ export function createUploader({ store, api, clock, crypto }, pace) {
   const sendsBytes = ({ item, isGivenUp }) => !isGivenUp && !brokenOff.has(item);
 
   return {
-    sendsBytes,
+    /** Whether the next step loads the link. A signature or a question mostly waits for its answer. */
+    isBulky: (file) =>
+      sendsBytes(file) && file.sizeBytes - file.receivedBytes > 2 * TRANSFER.minSliceBytes,
 
     /** Sends the file's next slice, or first asks where to go on. Says whether anything was gained. */
     async step(file) {

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { getAdapter } from "axios";
 import { sampleFile } from "../support/samples.js";
 import { editReport, writeAndSubmit, writeDraft } from "../support/work.js";
 import { CUT, refusal } from "./gateway.js";
@@ -61,11 +62,14 @@ test("projects go first, then all hours, signatures, other files, and mails last
       MAIL,
     );
   }
-  // Uploads run side by side, so none is answered before the first three have come.
-  const held = [];
-  const together = (pass) =>
-    new Promise((resolve) => held.push(() => resolve(pass())) === 3 && held.forEach((go) => go()));
-  await phone.goOnline([UPLOAD, together, 3]);
+  // Requests run side by side and may overtake each other, so this notes the order in which they start.
+  const started = [];
+  const noteStart = (config) => {
+    started.push({ line: config.url, payload: Buffer.from(config.data ?? "") });
+    return getAdapter("http")(config);
+  };
+  phone.gateway.mend();
+  await phone.open((services) => ({ ...services, http: { ...services.http, adapter: noteStart } }));
 
   const kindOf = ({ line, payload }) =>
     payload.includes(signature.bytes) ? "signature" : line.match(/[a-z]+s\b/g).at(-1);
@@ -74,7 +78,7 @@ test("projects go first, then all hours, signatures, other files, and mails last
     kind,
     kind,
   ]);
-  const writes = phone.gateway.seen(/^(PUT|POST) \/(projects|reports)/);
+  const writes = started.filter(({ payload }) => payload.length > 0);
   assert.deepEqual(writes.map(kindOf), ["projects", ...order]);
 });
 
