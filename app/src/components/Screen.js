@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { colors, size, space } from "../assets/theme";
+import useGoBack from "../hooks/useGoBack";
 import IconButton from "./IconButton";
 import Text from "./Text";
 
@@ -25,11 +26,7 @@ const Screen = ({
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   const isOnTop = navigation.getState().type === "stack";
   const width = isFullWidth && styles.fullWidth;
-  // A screen that was opened by its address has none beneath it.
-  const goBack = () =>
-    navigation.canGoBack()
-      ? navigation.goBack()
-      : navigation.replace(navigation.getState().routeNames[0]);
+  const goBack = useGoBack();
 
   return (
     <View style={styles.page}>

@@ -1,3 +1,4 @@
+import camera from "./camera";
 import crypto from "./crypto";
 import databases from "./databases";
 import documentPicker from "./documentPicker";
@@ -17,6 +18,7 @@ import speaker from "./speaker";
 import systemSettings from "./systemSettings";
 
 export default {
+  camera,
   crypto,
   databases,
   documentPicker,

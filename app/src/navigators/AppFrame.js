@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { colors } from "../assets/theme";
 import { DemoBanner } from "../features/demo";
+import { PhotoRecovery } from "../features/photos";
 import { ConnectionBanner, Notices } from "../features/transfer";
 import useAccount from "../hooks/useAccount";
 import useIsWide from "../hooks/useIsWide";
@@ -25,6 +26,7 @@ const AppFrame = ({ state, navigation, children }) => {
             <ConnectionBanner onPress={() => navigation.navigate("Transfer")} />
           )}
           {hasChrome && <Notices onOpenReport={(id) => navigation.navigate("Report", { id })} />}
+          {phase === "open" && <PhotoRecovery />}
           {children}
         </View>
       </SafeAreaView>
