@@ -1,2 +1,10 @@
+export { default as DeleteReportButton } from "./components/DeleteReportButton";
+export { default as DraftActions } from "./components/DraftActions";
+export { default as DraftForm } from "./components/DraftForm";
+export { default as DraftHead } from "./components/DraftHead";
 export { default as ReportList } from "./components/ReportList";
+export { default as SignedActions } from "./components/SignedActions";
 export { default as useCreateReport } from "./hooks/useCreateReport";
+export { default as useDraft } from "./hooks/useDraft";
+export { default as useReportOutline } from "./hooks/useReportOutline";
+export { default as useSubmitOffer } from "./hooks/useSubmitOffer";

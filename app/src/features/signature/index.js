@@ -1,1 +1,3 @@
+export { default as LanguageSwitch } from "./components/LanguageSwitch";
 export { default as SignatureCard } from "./components/SignatureCard";
+export { default as SigningPanel } from "./components/SigningPanel";

@@ -1,0 +1,13 @@
+import { useSyncExternalStore } from "react";
+import { Keyboard } from "react-native";
+
+function subscribe(listener) {
+  const subscriptions = ["keyboardDidShow", "keyboardDidHide"].map((event) =>
+    Keyboard.addListener(event, listener),
+  );
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+const useIsKeyboardOpen = () => useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+
+export default useIsKeyboardOpen;
