@@ -17,7 +17,8 @@ import statisticsRoutes from "./features/statistics/routes.js";
 import userRoutes from "./features/users/routes.js";
 import answerHeaders from "./plugins/answerHeaders.js";
 import browserApp from "./plugins/browserApp.js";
-import refusals, { sendRefusal } from "./plugins/refusals.js";
+import orderlyStop from "./plugins/orderlyStop.js";
+import refusals, { refuseOnSocket, sendRefusal } from "./plugins/refusals.js";
 import signIn from "./plugins/signIn.js";
 
 const FEATURES = [
@@ -35,21 +36,26 @@ const FEATURES = [
   printRoutes,
 ];
 
+// Without the query, since the address of an invitation holds its code.
+const serializers = { req: ({ method, url, ip }) => ({ method, path: url.split("?")[0], ip }) };
+
 /**
  * Builds the HTTP interface from what it is handed: `pool`, `media`, `mailer`, `clock` (whose `now()`
  * gives a Date) and `publicUrl`. With a `webRoot` it serves the browser app as well.
  */
 export function buildApp({ logger = false, trustProxy = false, webRoot, ...services }) {
   const app = Fastify({
-    logger,
+    logger: logger && { serializers, ...logger },
     trustProxy,
     // Ends uploads that a vanished phone left half open.
     connectionTimeout: 120_000,
     bodyLimit: 2 * 1024 * 1024,
     frameworkErrors: sendRefusal,
+    clientErrorHandler: refuseOnSocket,
     return503OnClosing: false,
   });
   app.register(answerHeaders);
+  app.register(orderlyStop);
   app.register(refusals);
   app.register(cookie);
   app.register(multipart);

@@ -3,8 +3,19 @@ import { z } from "zod";
 const address = (protocol, example) =>
   z.url({ protocol, error: `must be an address like ${example}` });
 
-// Fastify takes true, false, or a list of the proxies' addresses.
-const proxies = z.union([z.stringbool(), z.string()]);
+// Fastify's own `true` would also believe the addresses that a caller puts before the proxy's.
+const nearestProxy = (address, hop) => hop === 0;
+
+const proxies = z.union(
+  [
+    z.stringbool().transform((isTrusted) => isTrusted && nearestProxy),
+    z
+      .string()
+      .transform((list) => list.split(/[\s,]+/))
+      .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal("loopback")]))),
+  ],
+  "must be true, false, or the addresses of the proxies",
+);
 
 const schema = z.object({
   DATABASE_URL: z
@@ -18,7 +29,7 @@ const schema = z.object({
   MEDIA_DIR: z.string().default("media"),
   SMTP_URL: address(/^smtps?$/, "smtps://user:password@mail.example.org").optional(),
   MAIL_FROM: z.string().includes("@", "must hold an e-mail address").optional(),
-  TRUST_PROXY: proxies.default(false),
+  TRUST_PROXY: proxies.optional(),
 });
 
 /** Reads the server's settings from the environment, or throws an error that names each wrong one. */
@@ -38,6 +49,7 @@ export function readSettings(environment) {
     mediaDir: data.MEDIA_DIR,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM ?? `Oranota <no-reply@${data.PUBLIC_URL.hostname}>`,
-    trustProxy: data.TRUST_PROXY,
+    // The server speaks no TLS, so https means a proxy. Unless it is believed, all callers look alike.
+    trustProxy: data.TRUST_PROXY ?? (data.PUBLIC_URL.protocol === "https:" && "loopback"),
   };
 }

@@ -92,6 +92,14 @@ export function createMediaStore(mediaDir) {
 
     removePartial: (key) => fs.rm(partialOf(key), { force: true }),
 
+    /** Removes the unfinished files that got their last byte before `time`. */
+    async removePartialsBefore(time) {
+      for (const key of await fs.readdir(partials).catch(unlessMissing([]))) {
+        const { mtime } = await fs.stat(partialOf(key)).catch(unlessMissing({}));
+        if (mtime < time) await fs.rm(partialOf(key), { force: true });
+      }
+    },
+
     /** Rejects unless the folder can be written to. */
     check: () => withScratchFile((scratch) => fs.writeFile(scratch, "check")),
   };

@@ -32,3 +32,19 @@ export async function setUploadState(db, reportId, id, { from, to, mimeType, upl
   );
   return rowCount > 0;
 }
+
+export const listDroppedBefore = (db, time) =>
+  rows(
+    db,
+    `SELECT user_id AS "userId", report_id AS "reportId", id FROM attachments
+     WHERE unlisted_at < $1 LIMIT 1000`,
+    [time],
+  );
+
+export async function deleteIfDroppedBefore(db, reportId, id, time) {
+  const { rowCount } = await db.query(
+    "DELETE FROM attachments WHERE report_id = $1 AND id = $2 AND unlisted_at < $3",
+    [reportId, id, time],
+  );
+  return rowCount > 0;
+}

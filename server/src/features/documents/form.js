@@ -1,13 +1,12 @@
-import { idField, LIMITS, Refusal, requiredLine } from "@oranota/domain";
+import { documentSchema, idField, LIMITS, Refusal, requiredLine } from "@oranota/domain";
 import { z } from "zod";
 import { checked } from "../../plugins/refusals.js";
 
 const limits = { fileSize: LIMITS.documentBytes, files: 1, fields: 10, fieldSize: 1000 };
 const LARGEST_FORM_BYTES = LIMITS.documentBytes + 20_000;
 
-const documentForm = z.object({
+const documentForm = documentSchema.extend({
   id: idField,
-  title: requiredLine(LIMITS.name),
   fileName: requiredLine(255),
   mimeType: z
     .string()
