@@ -26,7 +26,7 @@ const DetailPane = ({ title, footer, onClose, children }) => {
 export default DetailPane;
 
 const styles = StyleSheet.create({
-  pane: { width: "50%", borderLeftWidth: 1, borderColor: colors.hairline },
+  pane: { flex: 1, borderLeftWidth: 1, borderColor: colors.hairline },
   bar: { borderColor: colors.hairline, backgroundColor: colors.card },
   head: {
     flexDirection: "row",

@@ -5,7 +5,8 @@ import useIsWide from "../hooks/useIsWide";
 
 /**
  * The body of a `Screen` with a paged list. On a wide screen the `filters` stay in sight and the
- * `detail` stands beside the list; on a narrow one they scroll away with it.
+ * `detail` stands beside the list; on a narrow one they scroll away with it. A tablet that is
+ * turned upright keeps an open detail, and what was typed there, in place of the list.
  */
 const ListAndDetail = ({ filters, pageNumber, detail, children }) => {
   const isWide = useIsWide();
@@ -20,12 +21,12 @@ const ListAndDetail = ({ filters, pageNumber, detail, children }) => {
           ref={list}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
-          style={styles.fill}
+          style={detail && !isWide ? styles.hidden : styles.fill}
         >
           {!isWide && filters}
           {children}
         </ScrollView>
-        {isWide && detail}
+        {detail}
       </View>
     </>
   );
@@ -41,6 +42,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
   },
   panes: { flex: 1, flexDirection: "row" },
+  hidden: { display: "none" },
   fill: { flex: 1 },
   list: { flexGrow: 1, gap: space.md, padding: space.lg },
 });

@@ -1,23 +1,15 @@
 import { idField } from "@oranota/domain";
-import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import useIsWide from "./useIsWide";
 
 /**
  * Opens a row of a list: on a wide screen beside it, with its `id` in the address, and else as the
- * screen of that name. A tablet that is turned upright goes from the one to the other.
+ * screen of that name.
  */
 const useDetail = (screen) => {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const isWide = useIsWide();
   const id = idField.safeParse(useRoute().params?.open).data;
-
-  useEffect(() => {
-    if (!id || isWide || !isFocused) return;
-    navigation.setParams({ open: undefined });
-    navigation.navigate(screen, { id });
-  }, [id, isWide, isFocused, navigation, screen]);
 
   return {
     id,

@@ -42,10 +42,11 @@ const useOfficePage = (request, options) => {
     gcTime: 0,
   });
 
-  const last = dataUpdatedAt ? { answer: data, fetchedAt: dataUpdatedAt } : stored;
-  return isCutOff
-    ? { data: last?.answer, staleSince: last?.fetchedAt, error, isPending, refetch }
-    : { data, isPending, refetch };
+  const shown =
+    stored && !dataUpdatedAt
+      ? { data: stored.answer, staleSince: stored.fetchedAt }
+      : { data, staleSince: isCutOff && dataUpdatedAt };
+  return { ...shown, error, isPending, refetch };
 };
 
 export default useOfficePage;

@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/Button";
+import Card from "../../../components/Card";
+import Note from "../../../components/Note";
+import useFormats from "../../../hooks/useFormats";
+import usePickDocument from "../hooks/usePickDocument";
+import useRemoveDocument from "../hooks/useRemoveDocument";
+import DeletableRow from "./DeletableRow";
+import UploadSheet from "./UploadSheet";
+
+const ProjectDocuments = ({ project }) => {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const pick = usePickDocument(project.id);
+  const remove = useRemoveDocument();
+  return (
+    <Card title={t("officeProjects.documents.title")}>
+      {project.documents.map((document) => (
+        <DeletableRow
+          key={document.id}
+          title={document.title}
+          detail={`${formats.fileSize(document.sizeBytes)} · ${formats.date(document.uploadedAt)}`}
+          onDelete={() => remove.mutate(document)}
+        />
+      ))}
+      <Note error={pick.error} />
+      <Button label={t("officeProjects.documents.add")} icon="add" onPress={() => pick.mutate()} />
+      {pick.data && <UploadSheet document={pick.data} onClose={pick.reset} />}
+    </Card>
+  );
+};
+
+export default ProjectDocuments;

@@ -1,0 +1,6 @@
+import useOfficeChange from "../../../hooks/useOfficeChange";
+import { removeContact } from "../api/projectsApi";
+
+const useRemoveContact = () => useOfficeChange(removeContact);
+
+export default useRemoveContact;

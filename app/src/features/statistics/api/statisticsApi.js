@@ -1,0 +1,4 @@
+export const statisticsRequest = ({ from, to }) => ({
+  url: "/admin/statistics",
+  params: { from, to },
+});

@@ -1,0 +1,2 @@
+export { default as Statistics } from "./components/Statistics";
+export { default as useStatistics } from "./hooks/useStatistics";

@@ -1,0 +1,5 @@
+import useOfficePage from "./useOfficePage";
+
+const useUsers = () => useOfficePage({ url: "/users" });
+
+export default useUsers;
