@@ -11,7 +11,7 @@ import { freePort } from "./server.js";
 const MAIN = fileURLToPath(import.meta.resolve("@oranota/server/src/main.js"));
 
 /** The server as `npm start` runs it, in a process of its own that can be killed and started again. */
-export async function startServerProcess() {
+export async function startServerProcess({ environment } = {}) {
   const database = await createThrowawayDatabase();
   const pool = createPool(database.url, { max: 3 });
   const port = await freePort();
@@ -24,6 +24,7 @@ export async function startServerProcess() {
     PORT: port,
     MEDIA_DIR: scratchFolder(),
     SMTP_URL: "",
+    ...environment,
   };
   const isHealthy = () =>
     fetch(`${url}/health`).then(
