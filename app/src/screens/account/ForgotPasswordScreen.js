@@ -2,6 +2,7 @@ import { forgotPasswordSchema } from "@oranota/domain";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
+import Logo from "../../components/Logo";
 import Note from "../../components/Note";
 import Screen from "../../components/Screen";
 import Text from "../../components/Text";
@@ -18,7 +19,7 @@ const ForgotPasswordScreen = ({ route }) => {
   }
 
   return (
-    <Screen title={t("auth.forgotPassword")}>
+    <Screen title={t("auth.forgotPassword")} actions={<Logo size={40} />}>
       <Card role="form">
         <Text>{t("auth.forgotIntro")}</Text>
         <AccountFields form={form} onSubmit={send} />

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
+import Logo from "../../components/Logo";
 import Screen from "../../components/Screen";
 import { AcceptInvitation, PasteLink } from "../../features/auth";
 import useAccount from "../../hooks/useAccount";
@@ -19,7 +20,7 @@ const InvitationScreen = ({ route, navigation }) => {
     </>
   );
   return (
-    <Screen title={t("auth.setPassword")}>
+    <Screen title={t("auth.setPassword")} actions={<Logo size={40} />}>
       {code ? (
         <AcceptInvitation link={route.params} waysOn={waysOn} />
       ) : (

@@ -3,6 +3,7 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
+import Logo from "../../components/Logo";
 import Note from "../../components/Note";
 import Screen from "../../components/Screen";
 import {
@@ -27,7 +28,7 @@ const SignInScreen = ({ route, navigation }) => {
   }
 
   return (
-    <Screen title={t("auth.signIn")}>
+    <Screen title={t("auth.signIn")} actions={<Logo size={40} />}>
       <Card role="form">
         <AccountFields
           form={form}
