@@ -4,7 +4,9 @@ import Row from "./Row";
 
 /** Buttons that share a line's whole width, or take a line each where their labels do not fit. */
 const ButtonRow = ({ children }) => (
-  <Row>{Children.map(children, (button) => cloneElement(button, { style: styles.share }))}</Row>
+  <Row>
+    {Children.map(children, (button) => button && cloneElement(button, { style: styles.share }))}
+  </Row>
 );
 
 export default ButtonRow;

@@ -3,6 +3,9 @@ import OfficePage from "../../components/OfficePage";
 import ReportSummary from "../../components/ReportSummary";
 import Screen from "../../components/Screen";
 import { ReceiptCard, ReviewActions, useInboxReport } from "../../features/inbox";
+import { PhotoGallery } from "../../features/photos";
+import { SignatureCard } from "../../features/signature";
+import { VoiceNotes } from "../../features/voice";
 
 /** `Frame` is `Screen`, or the pane beside the inbox. */
 export const InboxReport = ({ id, Frame, onClose }) => {
@@ -19,6 +22,9 @@ export const InboxReport = ({ id, Frame, onClose }) => {
           <>
             <ReceiptCard report={report} />
             <ReportSummary report={report} />
+            <PhotoGallery report={report} />
+            <VoiceNotes report={report} isOffice />
+            <SignatureCard report={report} />
           </>
         )}
       </OfficePage>

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import Button from "../../../components/Button";
-import Row from "../../../components/Row";
+import ButtonRow from "../../../components/ButtonRow";
 import usePrintReport from "../hooks/usePrintReport";
 import useReviewReport from "../hooks/useReviewReport";
 
@@ -10,13 +9,12 @@ const ReviewActions = ({ report }) => {
   const print = usePrintReport();
   const review = useReviewReport();
   return (
-    <Row style={styles.actions}>
+    <ButtonRow>
       <Button
         label={t("inbox.print")}
         icon="print-outline"
         isBusy={print.isPending}
         onPress={() => print.mutate(report)}
-        style={styles.action}
       />
       {report.status === "submitted" && (
         <Button
@@ -24,13 +22,10 @@ const ReviewActions = ({ report }) => {
           label={t("inbox.markReviewed")}
           isBusy={review.isPending}
           onPress={() => review.mutate(report.id)}
-          style={styles.action}
         />
       )}
-    </Row>
+    </ButtonRow>
   );
 };
 
 export default ReviewActions;
-
-const styles = StyleSheet.create({ actions: { alignItems: "stretch" }, action: { flexGrow: 1 } });

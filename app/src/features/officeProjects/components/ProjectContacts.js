@@ -15,7 +15,7 @@ const ProjectContacts = ({ project }) => {
   const [edited, setEdited] = useState(null);
   const remove = useRemoveContact();
   return (
-    <Card title={t("officeProjects.contacts.title")}>
+    <Card title={t("projects.contacts")}>
       {project.contacts.map((contact) => (
         <DeletableRow
           key={contact.id}

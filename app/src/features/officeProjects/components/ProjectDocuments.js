@@ -14,7 +14,7 @@ const ProjectDocuments = ({ project }) => {
   const pick = usePickDocument(project.id);
   const remove = useRemoveDocument();
   return (
-    <Card title={t("officeProjects.documents.title")}>
+    <Card title={t("projects.documents")}>
       {project.documents.map((document) => (
         <DeletableRow
           key={document.id}

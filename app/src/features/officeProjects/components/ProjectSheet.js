@@ -16,7 +16,7 @@ const ProjectSheet = ({ project = {}, ...sheet }) => {
     <FormSheet form={form} {...sheet}>
       {(field) => (
         <>
-          <Field label={t("officeProjects.name")} {...field("name")} />
+          <Field label={t("projects.name")} {...field("name")} />
           <Field label={t("common.field.projectNumber")} {...field("number")} />
           <Field label={t("common.field.customer")} {...field("customerName")} />
           <Field label={t("common.field.address")} {...field("address")} />
