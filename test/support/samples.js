@@ -1,7 +1,9 @@
 // Files and report bodies for tests that talk to the server directly.
 import { createHash, randomBytes, randomUUID } from "node:crypto";
+import { toM4a } from "@oranota/client/voice/m4a.js";
 import { blankEntry, blankReport } from "@oranota/domain";
 import sharp from "sharp";
+import { adtsRecording } from "../phone/adts.js";
 
 export const sha256 = (bytes) => createHash("sha256").update(bytes).digest("hex");
 
@@ -29,14 +31,15 @@ const HEADS = {
   )
     .png({ palette: true })
     .toBuffer(),
-  voice: Buffer.from("\0\0\0\x18ftypM4A \0\0\0\0M4A isom", "latin1"),
+  // The last box is one to skip, and reaches to the end of the file.
+  voice: Buffer.concat([(await toM4a([adtsRecording(0.1)])).bytes, Buffer.from("\0\0\0\0free")]),
 };
 
 const MIME_TYPES = { photo: "image/jpeg", signature: "image/png", voice: "audio/mp4" };
 
 /**
  * A file as `reports.addFile` takes it, filled up to its size with random bytes. The pictures can be
- * shown; the voice note only has the right type.
+ * shown; the voice note is an instant of silence.
  */
 export function sampleFile(kind, sizeBytes = 8000) {
   const bytes = Buffer.concat([HEADS[kind], randomBytes(sizeBytes - HEADS[kind].length)]);
