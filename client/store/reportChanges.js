@@ -70,6 +70,8 @@ export function createReportChanges({ db, folder, clock, crypto }) {
         if (!row?.content) return;
         assertNotHandedIn(row);
         await writeEdit(tx, folder, id, null);
+        await tx.run("DELETE FROM notices WHERE report_id = ?", [id]);
+        tx.announce("notices");
         if (row.history.length === 0) await tx.run("DELETE FROM reports WHERE id = ?", [id]);
       }),
   };

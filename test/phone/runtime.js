@@ -16,6 +16,9 @@ export async function closeApp() {
 
 afterEach(closeApp);
 
+/** For an app that was killed, and so cannot be asked to close. */
+export const forgetApp = () => void (running = null);
+
 /**
  * Starts the client on the real phone libs, and gives its runtime and `workspace`. It opens what was open
  * last time, unless it is to start `as` "demo" or as the worker of a firm.

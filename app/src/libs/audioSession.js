@@ -13,23 +13,21 @@ const MODE = {
 };
 
 const inTurn = createQueue();
-const holders = new Set();
+let holder = null;
 
 async function apply() {
-  const allowsRecording = [...holders].some((holder) => holder.isRecorder);
-  await setAudioModeAsync({ ...MODE, allowsRecording });
+  await setAudioModeAsync({ ...MODE, allowsRecording: Boolean(holder?.isRecorder) });
   // This lets other apps' music go on. On Android it would block the next playback.
-  if (holders.size === 0 && Platform.OS === "ios") await setIsAudioActiveAsync(false);
+  if (!holder && Platform.OS === "ios") await setIsAudioActiveAsync(false);
 }
 
-/** Gives `{ ready, release() }`. */
+/** Takes the session over from whoever has it. Gives `{ ready, release() }`. */
 export default function holdAudioSession({ isRecorder }) {
-  const holder = { isRecorder };
-  holders.add(holder);
+  const own = (holder = { isRecorder });
   return {
     ready: inTurn(apply),
     release() {
-      holders.delete(holder);
+      if (holder === own) holder = null;
       return Promise.allSettled([inTurn(apply)]);
     },
   };

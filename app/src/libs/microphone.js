@@ -130,5 +130,5 @@ export default {
     await file.move(new File(folder, partPath(name, 0)), { overwrite: true });
   },
 
-  loadConverter: () => import("@oranota/client/voice/m4a.js"),
+  loadConverter: async () => require("@oranota/client/voice/m4a.js"),
 };
