@@ -77,9 +77,13 @@ export const createProjects = ({ db, folder, crypto }) => ({
     return projectSchema.parse(JSON.parse(data));
   },
 
-  confirm: (id) =>
+  /** One that is the user's again shows at once, so that the next pull notices if it is lost anew. */
+  confirm: (id, { isVisible }) =>
     db.write(async (tx) => {
-      await tx.run("UPDATE projects SET unsent = 0 WHERE id = ?", [id]);
+      await tx.run("UPDATE projects SET unsent = 0, visible = visible OR ? WHERE id = ?", [
+        Number(isVisible),
+        id,
+      ]);
       await forgetOldSetbacks(tx);
       tx.announce("projects", "reports");
     }),

@@ -31,7 +31,7 @@ export function createPush(context, { isOnline, isStopped }) {
         ? uploader.step(item)
         : senders[item.kind](item).then(() => true));
       if (!hasGained) return true;
-      retry.noteGain();
+      retry.noteGain(item);
       pace.noteAnswer(clock.now() - startedAt);
       return true;
     } catch (error) {

@@ -12,7 +12,8 @@ export function createRetry({ store }, pace) {
   const { outbox, exchange, projects } = store;
   // For each item, the drops since anything at all was last gained.
   const drops = new Map();
-  const mended = new Set();
+  // For each item, the refusal that was last answered with a remedy. The same one again is a failure.
+  const mended = new Map();
 
   /** Refusals that the device can answer by itself, mostly from a server restored from a backup. */
   function remedyFor({ kind, reportId }, code) {
@@ -49,15 +50,21 @@ export function createRetry({ store }, pace) {
 
   async function noteVerdict(item, code) {
     const remedy = remedyFor(item, code);
-    const key = `${item.item} ${code}`;
     if (!remedy) return outbox.setBack(item, { code, refused: true });
-    if (mended.delete(key)) return outbox.setBack(item, { code, attempts: item.attempts });
+    if (mended.get(item.item) === code) {
+      mended.delete(item.item);
+      return outbox.setBack(item, { code, attempts: item.attempts });
+    }
     await remedy();
-    mended.add(key);
+    mended.set(item.item, code);
   }
 
   return {
-    noteGain: () => drops.clear(),
+    noteGain({ item }) {
+      drops.clear();
+      // A file gains bytes on its way to the next wrong sum as well.
+      if (mended.get(item) !== "CHECKSUM_MISMATCH") mended.delete(item);
+    },
 
     /** Gives false if the link itself seems to be down. */
     async noteFailure(item, error, circumstances) {

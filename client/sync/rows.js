@@ -6,13 +6,13 @@ import { copyAnswer, mailAnswer, projectAnswer } from "./answers.js";
 export function createRowSenders({ store, api }) {
   async function project({ id }) {
     const data = await store.projects.outgoing(id);
-    await api
+    const answer = await api
       .call({ method: "PUT", url: `/projects/${id}`, data }, projectAnswer(id))
       .catch((error) => {
         // The server has it, but for somebody else's eyes. That is all that a report needs.
         if (error.code !== "NOT_FOUND") throw error;
       });
-    await store.projects.confirm(id);
+    await store.projects.confirm(id, { isVisible: Boolean(answer?.status) });
   }
 
   async function storedVersion(id, data) {
