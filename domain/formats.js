@@ -73,3 +73,7 @@ const FORMATS = Object.fromEntries(
 
 /** Dates and numbers as a language writes them. */
 export const formatsFor = (language) => FORMATS[language];
+
+/** To about a metre, or null. The decimal point stays in every language, as maps read it. */
+export const coordinatesOf = ({ lat, lng }) =>
+  [lat, lng].every(Number.isFinite) ? `${lat.toFixed(5)}, ${lng.toFixed(5)}` : null;

@@ -18,7 +18,7 @@ const ProjectScreen = ({ route, navigation }) => {
     <Button
       look="main"
       icon="add"
-      label={t("projects.newReport")}
+      label={t("reports.new")}
       isBusy={createReport.isPending}
       onPress={() => createReport.mutate({ projectId }, { onSuccess: openReport })}
     />

@@ -1,3 +1,4 @@
+import { coordinatesOf } from "@oranota/domain";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native-paper";
 import { colors } from "../../../assets/theme";
@@ -6,7 +7,6 @@ import IconButton from "../../../components/IconButton";
 import ListRow from "../../../components/ListRow";
 import PermissionNote from "../../../components/PermissionNote";
 import useFormats from "../../../hooks/useFormats";
-import coordinates from "../lib/coordinates";
 
 /** Shows what `usePosition` gives. */
 const PositionCard = ({ position, isDenied, isSearching, search }) => {
@@ -19,7 +19,7 @@ const PositionCard = ({ position, isDenied, isSearching, search }) => {
       return { title: t("projects.noPosition"), detail: !isDenied && t("projects.typeAddress") };
     const metres = formats.number(Math.ceil(position.accuracy));
     return {
-      title: coordinates(position),
+      title: coordinatesOf(position),
       detail: position.accuracy && t("projects.accuracy", { metres }),
     };
   }

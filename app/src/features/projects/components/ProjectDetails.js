@@ -1,10 +1,10 @@
+import { coordinatesOf } from "@oranota/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../assets/theme";
 import Card from "../../../components/Card";
 import Note from "../../../components/Note";
 import Text from "../../../components/Text";
-import coordinates from "../lib/coordinates";
 import Contact from "./Contact";
 import ProjectDocument from "./ProjectDocument";
 
@@ -26,7 +26,7 @@ const ProjectDetails = ({ project }) => {
       <Card>
         <Fact label={t("common.field.customer")} text={customerName} />
         <Fact label={t("common.field.address")} text={address || t("projects.noAddress")} />
-        <Fact label={t("projects.position")} text={coordinates(project)} />
+        <Fact label={t("projects.position")} text={coordinatesOf(project)} />
       </Card>
       <Card title={t("projects.contacts")}>
         {contacts.map((contact) => (

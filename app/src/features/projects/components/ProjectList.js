@@ -1,4 +1,4 @@
-import { matchesSearch } from "@oranota/domain";
+import { coordinatesOf, matchesSearch } from "@oranota/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
@@ -10,11 +10,10 @@ import { columnStyle } from "../../../components/Screen";
 import SearchField from "../../../components/SearchField";
 import Text from "../../../components/Text";
 import useProjects from "../../../hooks/useProjects";
-import coordinates from "../lib/coordinates";
 
 const ProjectCard = ({ project, onOpen }) => {
   const whose = [project.number, project.customerName].filter(Boolean).join(" · ");
-  const where = project.address || coordinates(project);
+  const where = project.address || coordinatesOf(project);
   return (
     <Card title={project.name} onPress={() => onOpen(project.id)} style={styles.card}>
       {whose ? <Text>{whose}</Text> : null}
