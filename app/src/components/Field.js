@@ -1,9 +1,15 @@
 import { useState } from "react";
-import { StyleSheet, TextInput } from "react-native";
+import { Platform, StyleSheet, TextInput } from "react-native";
 import { colors } from "../assets/theme";
 import FieldFrame, { inputStyle } from "./FieldFrame";
 
-/** A text field. `before` and `after` stand inside its box; other props go to the TextInput. */
+// In a browser a multiline field starts two lines high, and on a phone `rows` would keep it from growing.
+const WRAPPING = { multiline: true, blurOnSubmit: true, rows: Platform.select({ web: 1 }) };
+
+/**
+ * A text field. `before` and `after` stand inside its box, and one that `wraps` is a line that grows with
+ * its text. Other props go to the TextInput.
+ */
 const Field = ({
   label,
   hint,
@@ -11,6 +17,7 @@ const Field = ({
   isFaulty = Boolean(problem),
   before,
   after,
+  wraps = false,
   style,
   onFocus,
   onBlur,
@@ -31,7 +38,12 @@ const Field = ({
         cursorColor={colors.accent}
         onFocus={track(true, onFocus)}
         onBlur={track(false, onBlur)}
-        style={[inputStyle, props.multiline && styles.multiline]}
+        style={[
+          inputStyle,
+          (wraps || props.multiline) && styles.growing,
+          props.multiline && styles.multiline,
+        ]}
+        {...(wraps && WRAPPING)}
         {...props}
       />
       {after}
@@ -41,4 +53,7 @@ const Field = ({
 
 export default Field;
 
-const styles = StyleSheet.create({ multiline: { minHeight: 112, textAlignVertical: "top" } });
+const styles = StyleSheet.create({
+  growing: Platform.select({ web: { fieldSizing: "content" }, default: {} }),
+  multiline: { minHeight: 112, textAlignVertical: "top" },
+});

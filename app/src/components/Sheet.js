@@ -50,6 +50,7 @@ const Sheet = ({ title, isTall = false, onClose, children }) => {
         backgroundComponent={Background}
         handleComponent={null}
         enableContentPanningGesture={false}
+        overDragResistanceFactor={0}
         enableDynamicSizing={!isTall}
         snapPoints={isTall ? FULL_HEIGHT : undefined}
         topInset={insets.top + space.xxl}

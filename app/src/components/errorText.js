@@ -5,5 +5,6 @@ export default function errorText({ code, details, max, typed }) {
   const codes = details?.missing ?? [code];
   return codes
     .map((each) => i18n.t([`errors.${each}`, "errors.UNEXPECTED"], { max, typed }))
+    .map((line) => (codes.length > 1 ? `• ${line}` : line))
     .join("\n");
 }

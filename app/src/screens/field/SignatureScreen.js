@@ -1,4 +1,4 @@
-import { translator } from "@oranota/domain";
+import { formatsFor, totalMinutes, translator } from "@oranota/domain";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
@@ -18,6 +18,8 @@ const SignatureScreen = ({ route, navigation }) => {
   const { user } = useAccount();
   const [language, setLanguage] = useState(user?.orgLanguage ?? i18n.language);
   const query = useReport(id);
+  const t = translator(language);
+  const total = query.data && formatsFor(language).duration(totalMinutes(query.data.entries));
   const offerSubmit = useSubmitOffer();
   const { width, height } = useWindowDimensions();
   const isSideBySide = width > Math.max(height, size.dialog);
@@ -32,7 +34,8 @@ const SignatureScreen = ({ route, navigation }) => {
 
   return (
     <Screen
-      title={translator(language)("signature.invitation")}
+      title={t("common.field.signature")}
+      subtitle={total && t("signature.total", { total })}
       actions={<LanguageSwitch value={language} onChange={setLanguage} />}
       isFullWidth={isSideBySide}
       hasList

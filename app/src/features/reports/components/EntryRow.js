@@ -53,6 +53,7 @@ const EntryRow = ({ draft, row: entry, number, isNew, isOverlapping, onChange })
   const timeField = (name) => (
     <TimeField
       {...field(name)}
+      placeholder="--:--"
       autoFocus={isNew && name === "start"}
       time={entry[name] ?? USUAL_TIMES[name]}
       onPick={(time) => {
@@ -88,6 +89,7 @@ const EntryRow = ({ draft, row: entry, number, isNew, isOverlapping, onChange })
         holder={entry}
         name="activity"
         max={LIMITS.activity}
+        wraps
         onChange={onChange}
       />
       {isOverlapping && <Note tone="waiting" text={t("reports.overlap")} />}

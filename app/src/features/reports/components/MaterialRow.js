@@ -33,6 +33,7 @@ const MaterialRow = ({ draft, row: line, number, isNew, onChange }) => {
         holder={line}
         name="description"
         max={LIMITS.materialDescription}
+        wraps
         problem={problemsOf("description")[0]}
         autoFocus={isNew}
         onChange={onChange}
