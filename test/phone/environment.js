@@ -1,7 +1,9 @@
 // Runs outside Jest's sandbox. It takes away what Hermes lacks, and hands in what needs real Node.
 import { TestEnvironment } from "jest-environment-node";
 import sqlite from "node-sqlite3-wasm";
+import sharp from "sharp";
 import { scratchFolder } from "../support/folders.js";
+import * as pictures from "../support/pictures.js";
 
 const NOT_IN_HERMES = [
   "crypto",
@@ -28,7 +30,13 @@ export default class PhoneEnvironment extends TestEnvironment {
       const last = steps.pop();
       delete steps.reduce((owner, step) => owner[step], this.global)[last];
     }
-    this.global.host = { sqlite, scratchFolder, createFirm: () => this.#createFirm() };
+    this.global.host = {
+      sharp,
+      pictures,
+      sqlite,
+      scratchFolder,
+      createFirm: () => this.#createFirm(),
+    };
   }
 
   async #createFirm() {

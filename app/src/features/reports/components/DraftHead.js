@@ -1,4 +1,4 @@
-import { REPORT_TYPES } from "@oranota/domain";
+import { coordinatesOf, REPORT_TYPES } from "@oranota/domain";
 import { useTranslation } from "react-i18next";
 import Card from "../../../components/Card";
 import Chips from "../../../components/Chips";
@@ -7,10 +7,12 @@ import DateField from "../../../components/DateField";
 import useProjects from "../../../hooks/useProjects";
 import useDraftValue from "../hooks/useDraftValue";
 
-const optionOf = ({ id, name, number, customerName, address }) => ({
-  value: id,
-  label: name,
-  detail: [number, customerName, address].filter(Boolean).join(" · "),
+const optionOf = (project) => ({
+  value: project.id,
+  label: project.name,
+  detail: [project.number, project.customerName, project.address, coordinatesOf(project)]
+    .filter(Boolean)
+    .join(" · "),
 });
 
 /** Type, project and date. `projectName` also names a project that has left the picker. */
