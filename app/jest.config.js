@@ -8,7 +8,8 @@ const doubles = readdirSync(phone("doubles"), { recursive: true })
   .filter((file) => file.endsWith(".js"))
   .map((file) => [`^${file.slice(0, -3).replace(path.sep, "/")}$`, phone("doubles", file)]);
 
-const UNCOMPILED = "@?react-native|@?expo|@react-navigation|standard-navigation|immer|react-redux";
+const UNCOMPILED =
+  "@?react-native|@?expo|@react-navigation|standard-navigation|immer|react-redux|mediabunny";
 
 function project(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
