@@ -4,6 +4,7 @@ export { createRuntime } from "./runtime.js";
 export { isUnanswered } from "./session/http.js";
 export { extensionOf } from "./store/folder.js";
 export { partPath } from "./store/takes.js";
+export { sendInBackground } from "./sync/background.js";
 export { multipartRequest } from "./sync/multipart.js";
 export { VOICE_FORMAT } from "./voice/format.js";
 export { isDeadSilent, peaksOf } from "./voice/levels.js";

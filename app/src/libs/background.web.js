@@ -1,0 +1,2 @@
+// A browser sends only while its tab is open.
+export default null;
