@@ -1,4 +1,5 @@
 import launch from "./src/launch";
 import deviceServices from "./src/libs";
+import offlineCopy from "./src/libs/offlineCopy";
 
-launch(deviceServices);
+launch({ ...deviceServices, offlineCopy });

@@ -1,4 +1,8 @@
+import { z } from "zod";
 import { createSession } from "./session/session.js";
+
+// zod would compile its schemas with eval, which the page's security policy forbids.
+z.config({ jitless: true });
 
 const systemClock = {
   now: () => Date.now(),

@@ -11,6 +11,7 @@ import Icon from "./components/Icon";
 import Questions from "./components/Questions";
 import Toasts from "./components/Toasts";
 import WorkspaceProvider from "./components/WorkspaceProvider";
+import { StartGate } from "./features/start";
 import { RuntimeContext } from "./hooks/useRuntime";
 import RootNavigator from "./navigators/RootNavigator";
 import createMirrorStore from "./redux/store";
@@ -21,6 +22,7 @@ function followLanguage({ session, services }) {
   function apply({ language, user }) {
     const wanted = pickLanguage(language, ...services.locale.languages(), user?.orgLanguage);
     if (wanted !== i18n.language) i18n.changeLanguage(wanted);
+    services.shell.setLanguage(wanted);
   }
   apply(session.state.get());
   return session.state.subscribe(apply);
@@ -29,7 +31,6 @@ function followLanguage({ session, services }) {
 const App = ({ runtime }) => {
   const [store] = useState(() => createMirrorStore(runtime));
   useEffect(() => followLanguage(runtime), [runtime]);
-  useEffect(() => void runtime.session.start(), [runtime]);
 
   return (
     <GestureHandlerRootView>
@@ -38,11 +39,13 @@ const App = ({ runtime }) => {
           <ReduxProvider store={store}>
             <I18nextProvider i18n={i18n}>
               <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-                <WorkspaceProvider>
-                  <Questions>
-                    <RootNavigator />
-                  </Questions>
-                </WorkspaceProvider>
+                <StartGate>
+                  <WorkspaceProvider>
+                    <Questions>
+                      <RootNavigator />
+                    </Questions>
+                  </WorkspaceProvider>
+                </StartGate>
                 <Toasts />
                 <StatusBar style="dark" />
               </PaperProvider>

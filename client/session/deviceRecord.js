@@ -20,21 +20,22 @@ const NEW_DEVICE = {
 export function createDeviceRecord({ preferences }, onChange) {
   const inTurn = createQueue();
   let record = null;
-  const load = async () =>
-    (record ??= {
-      ...NEW_DEVICE,
-      ...JSON.parse((await onStorage(() => preferences.get(KEY))) ?? "{}"),
-    });
+  const read = async () => ({
+    ...NEW_DEVICE,
+    ...JSON.parse((await onStorage(() => preferences.get(KEY))) ?? "{}"),
+  });
 
   return {
     get: () => record ?? NEW_DEVICE,
 
-    load: () => inTurn(async () => onChange(await load())),
+    /** Reads it afresh, as another tab may have changed it. */
+    load: () => inTurn(async () => onChange((record = await read()))),
 
     /** Stores the fields that `change(record)` gives. */
     update: (change) =>
       inTurn(async () => {
-        const next = { ...(await load()), ...change(record) };
+        record ??= await read();
+        const next = { ...record, ...change(record) };
         await onStorage(() => preferences.set(KEY, JSON.stringify(next)));
         record = next;
         onChange(record);

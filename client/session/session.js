@@ -125,6 +125,9 @@ export function createSession(services) {
   return {
     state,
 
+    /** Reads the language and the user into the state, and opens nothing. */
+    peek: () => Promise.allSettled([device.load()]),
+
     /** Opens what was open last time. It may be called again, also after `stop` or a failure. */
     start: () =>
       inTurn(async () => {

@@ -1,4 +1,5 @@
 import camera from "./camera";
+import background from "./background";
 import crypto from "./crypto";
 import databases from "./databases";
 import documentPicker from "./documentPicker";
@@ -15,10 +16,13 @@ import secrets from "./secrets";
 import server from "./server";
 import sharing from "./sharing";
 import speaker from "./speaker";
+import shell from "./shell";
 import systemSettings from "./systemSettings";
+import tab from "./tab";
 
 export default {
   camera,
+  background,
   crypto,
   databases,
   documentPicker,
@@ -35,5 +39,7 @@ export default {
   server,
   sharing,
   speaker,
+  shell,
   systemSettings,
+  tab,
 };

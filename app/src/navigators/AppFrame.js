@@ -3,6 +3,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { colors } from "../assets/theme";
 import { DemoBanner } from "../features/demo";
 import { PhotoRecovery } from "../features/photos";
+import { UpdateBanner } from "../features/start";
 import { ConnectionBanner, Notices } from "../features/transfer";
 import useAccount from "../hooks/useAccount";
 import useIsWide from "../hooks/useIsWide";
@@ -25,6 +26,7 @@ const AppFrame = ({ state, navigation, children }) => {
           {hasChrome && !isDemo && (
             <ConnectionBanner onPress={() => navigation.navigate("Transfer")} />
           )}
+          {["Home", "Welcome"].includes(name) && <UpdateBanner />}
           {hasChrome && <Notices onOpenReport={(id) => navigation.navigate("Report", { id })} />}
           {phase === "open" && <PhotoRecovery />}
           {children}

@@ -1,0 +1,42 @@
+import { createObservable } from "@oranota/client";
+
+/** Starts the session when it is this tab's turn, and ends it in good order before a page goes. */
+export default function createStart({ session, services: { tab, offlineCopy } }) {
+  // `turn` is what `tab.claim` gives, "takingOver", or null while a page comes or goes.
+  const state = createObservable({ turn: null, hasUpdate: false });
+
+  async function enter(turn) {
+    state.set({ turn });
+    if (turn !== "own") return;
+    await session.start();
+    // Only now, so that the first screen does not share the link with it.
+    offlineCopy?.keep(() => state.set({ hasUpdate: true }));
+  }
+
+  async function reloadAfter(lastStep) {
+    // The screens go first: they save what they hold, and the address stays as it is.
+    state.set({ turn: null });
+    await session.stop().then(lastStep).finally(tab.reload);
+  }
+
+  return {
+    state,
+
+    async begin() {
+      // A tab that has to wait still speaks the user's language.
+      const [turn] = await Promise.all([tab.claim(reloadAfter), session.peek()]);
+      await enter(turn);
+    },
+
+    async takeOver() {
+      state.set({ turn: "takingOver" });
+      await tab.takeOver();
+      await enter("own");
+    },
+
+    update: () => reloadAfter(offlineCopy.switchOver),
+
+    // A browser's SQLite that has once failed to start stays so for the life of its page.
+    retry: tab.reload ?? session.start,
+  };
+}
