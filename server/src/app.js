@@ -36,8 +36,8 @@ const FEATURES = [
   printRoutes,
 ];
 
-// Without the query, since the address of an invitation holds its code.
-const serializers = { req: ({ method, url, ip }) => ({ method, path: url.split("?")[0], ip }) };
+// Without the query, even an escaped one, since the address of an invitation holds its code.
+const serializers = { req: ({ method, url, ip }) => ({ method, path: url.split(/[?%]/)[0], ip }) };
 
 /**
  * Builds the HTTP interface from what it is handed: `pool`, `media`, `mailer`, `clock` (whose `now()`

@@ -43,9 +43,10 @@ export async function startServerProcess({ environment } = {}) {
     }
   }
 
-  async function kill() {
-    child.kill("SIGKILL");
-    await exited;
+  async function kill(signal = "SIGKILL") {
+    child.kill(signal);
+    const [exitCode] = await exited;
+    return exitCode;
   }
 
   await start();

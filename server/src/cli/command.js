@@ -1,7 +1,6 @@
 import { parseArgs } from "node:util";
 import { checkForm, Refusal, translator } from "@oranota/domain";
 import { createPool, migrate } from "../libs/database.js";
-import { systemClock } from "../server.js";
 import { readSettings } from "../settings.js";
 
 const english = translator("en");
@@ -29,7 +28,7 @@ export async function runCommand({ usage, schema, work }) {
     const { databaseUrl, publicUrl } = readSettings(process.env);
     pool = createPool(databaseUrl);
     await migrate(pool);
-    console.log(await work({ pool, publicUrl, clock: systemClock }, options));
+    console.log(await work({ pool, publicUrl, clock: { now: () => new Date() } }, options));
   } catch (error) {
     console.error(
       error instanceof Refusal ? english(`errors.${error.code}`) : error.message || error.code,

@@ -20,10 +20,20 @@ const sliceFields = z.object({
 // One byte more than any file may have, so that a body that is cut off here is refused as too large.
 const limits = { fileSize: LIMITS.voiceBytes + 1, files: 1, fields: 10, fieldSize: 200 };
 
+function refuseForm(cause) {
+  throw new Refusal("INVALID_INPUT", undefined, { cause });
+}
+
+async function* chunksOf(stream) {
+  try {
+    yield* stream;
+  } catch (cause) {
+    refuseForm(cause);
+  }
+}
+
 async function sliceOf(request) {
-  const part = await request.file({ limits }).catch((cause) => {
-    throw new Refusal("INVALID_INPUT", undefined, { cause });
-  });
+  const part = await request.file({ limits }).catch(refuseForm);
   const { id, offset } = part?.fields ?? {};
   return { ...checked(sliceFields, { id: id?.value, offset: offset?.value }), stream: part.file };
 }
@@ -46,8 +56,8 @@ export default async function attachmentRoutes(app, services) {
     const { id, offset, stream } = await sliceOf(request);
     const { row, file } = await findFile(ownReport, request, id);
     if (file.uploadState !== "uploaded")
-      return answer(await receiveSlice(services, row, file, offset, stream), id);
-    await finished(stream.resume());
+      return answer(await receiveSlice(services, row, file, offset, chunksOf(stream)), id);
+    await finished(stream.resume()).catch(refuseForm);
     return answer(row, id);
   });
 
