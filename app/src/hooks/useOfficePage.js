@@ -21,8 +21,8 @@ const useOfficePage = (request, options) => {
     queryKey: queryKeys.office("server", request),
     async queryFn() {
       const answer = await api.call(request);
-      // A full disk is no reason to keep the answer from the screen.
-      await Promise.allSettled([officePages.put(key, answer)]);
+      // A busy or full disk is no reason to keep the answer from the screen.
+      Promise.allSettled([officePages.put(key, answer)]);
       return answer;
     },
     enabled: isFocused,

@@ -1,6 +1,6 @@
 import { referenceOf } from "@oranota/domain";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Records from "../../../components/Records";
 import Row from "../../../components/Row";
 import Text from "../../../components/Text";
@@ -8,10 +8,12 @@ import useFormats from "../../../hooks/useFormats";
 import FileMarks from "./FileMarks";
 import ReviewBadge from "./ReviewBadge";
 
-/** Beside an open report there is room for two columns only. */
+const ALL_COLUMNS_FROM = 1150;
+
 const InboxRows = ({ reports, openId, onOpen }) => {
   const { t } = useTranslation();
   const formats = useFormats();
+  const hasRoom = useWindowDimensions().width >= ALL_COLUMNS_FROM && !openId;
 
   const hours = (report) => <Text kind="strong">{formats.duration(report.totalMinutes)}</Text>;
   const project = (report, ...facts) => (
@@ -48,7 +50,7 @@ const InboxRows = ({ reports, openId, onOpen }) => {
     },
     {
       title: t("common.field.project"),
-      flex: 6,
+      flex: 5,
       render: (report) => (
         <Row isSpread>
           {project(report)}
@@ -56,7 +58,7 @@ const InboxRows = ({ reports, openId, onOpen }) => {
         </Row>
       ),
     },
-    { title: t("common.field.workingTime"), width: 110, isNumber: true, render: hours },
+    { title: t("common.field.workingTime"), width: 120, isNumber: true, render: hours },
     { title: t("common.field.status"), width: 120, render: status },
   ];
   const twoColumns = [
@@ -71,7 +73,7 @@ const InboxRows = ({ reports, openId, onOpen }) => {
     },
     {
       title: t("common.field.workingTime"),
-      width: 110,
+      width: 120,
       isNumber: true,
       render: (report) => (
         <>
@@ -85,7 +87,7 @@ const InboxRows = ({ reports, openId, onOpen }) => {
   return (
     <Records
       label={t("common.tabs.Reports")}
-      columns={openId ? twoColumns : allColumns}
+      columns={hasRoom ? allColumns : twoColumns}
       rows={reports}
       openId={openId}
       onOpen={({ id }) => onOpen(id)}

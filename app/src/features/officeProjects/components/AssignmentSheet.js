@@ -1,8 +1,8 @@
 import { matchesSearch, projectChangeSchema } from "@oranota/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { colors } from "../../../assets/theme";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { colors, space } from "../../../assets/theme";
 import FormSheet from "../../../components/FormSheet";
 import Icon from "../../../components/Icon";
 import ListRow from "../../../components/ListRow";
@@ -22,6 +22,8 @@ const AssignmentSheet = ({ project, users, onClose }) => {
   const offered = users.filter(({ id, active }) => active || project.assignedUserIds.includes(id));
   const found = offered.filter((user) => matchesSearch(search, [user.displayName, user.email]));
   const isLong = offered.length >= SEARCH_FROM;
+  // A long list scrolls by itself, so that Save stays in sight.
+  const height = useWindowDimensions().height / 2;
 
   function tickFor(ids) {
     const isTicked = ids.every((id) => chosen.includes(id));
@@ -35,15 +37,16 @@ const AssignmentSheet = ({ project, users, onClose }) => {
   }
 
   return (
-    <FormSheet
-      title={t("officeProjects.users.assign")}
-      isTall={isLong}
-      {...{ form, saving, onClose }}
-    >
+    <FormSheet title={t("officeProjects.users.assign")} {...{ form, saving, onClose }}>
       {() => (
         <>
           {isLong && <SearchField value={search} onChangeText={setSearch} />}
-          <View>
+          <ScrollView
+            nestedScrollEnabled
+            keyboardShouldPersistTaps="handled"
+            style={[styles.list, isLong && { height }]}
+            contentContainerStyle={styles.rows}
+          >
             {isLong && !search && (
               <ListRow title={t("inbox.all.userId")} {...tickFor(offered.map(({ id }) => id))} />
             )}
@@ -51,7 +54,7 @@ const AssignmentSheet = ({ project, users, onClose }) => {
               <ListRow key={id} title={displayName} detail={email} {...tickFor([id])} />
             ))}
             {found.length === 0 && <Text kind="detail">{t("common.noMatch")}</Text>}
-          </View>
+          </ScrollView>
         </>
       )}
     </FormSheet>
@@ -59,3 +62,8 @@ const AssignmentSheet = ({ project, users, onClose }) => {
 };
 
 export default AssignmentSheet;
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -space.sm },
+  rows: { paddingHorizontal: space.sm },
+});

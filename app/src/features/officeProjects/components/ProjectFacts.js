@@ -2,9 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Button from "../../../components/Button";
+import ButtonRow from "../../../components/ButtonRow";
 import Card from "../../../components/Card";
 import Note from "../../../components/Note";
-import Row from "../../../components/Row";
 import Text from "../../../components/Text";
 import useChangeProject from "../hooks/useChangeProject";
 import ProjectSheet from "./ProjectSheet";
@@ -36,7 +36,7 @@ const ProjectFacts = ({ project }) => {
         </View>
       ))}
       <Note error={archiving.error} />
-      <Row>
+      <ButtonRow>
         <Button label={t("common.edit")} icon="create-outline" onPress={() => setIsEditing(true)} />
         <Button
           look="plain"
@@ -45,7 +45,7 @@ const ProjectFacts = ({ project }) => {
           isBusy={archiving.isPending}
           onPress={() => archiving.mutate({ status: isArchived ? "active" : "archived" })}
         />
-      </Row>
+      </ButtonRow>
       {isEditing && <EditSheet project={project} onClose={() => setIsEditing(false)} />}
     </Card>
   );

@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
+import Card from "../../../components/Card";
 import NothingHere from "../../../components/NothingHere";
+import Text from "../../../components/Text";
 import { weeksToChart } from "../lib/charts";
 import Figures from "./Figures";
 import HoursChart from "./HoursChart";
+import Ranking from "./Ranking";
 import TotalsTable from "./TotalsTable";
-
-const MOST_BARS = 10;
 
 const Statistics = ({ period, statistics }) => {
   const { t } = useTranslation();
@@ -13,22 +14,18 @@ const Statistics = ({ period, statistics }) => {
     return <NothingHere icon="bar-chart-outline" text={t("statistics.empty")} />;
 
   const { weeks, isCut } = weeksToChart(period, statistics.byWeek);
-  const highest = (sums) => ({
-    bars: sums.slice(0, MOST_BARS),
-    note:
-      sums.length > MOST_BARS && t("statistics.highest", { shown: MOST_BARS, all: sums.length }),
-  });
   return (
     <>
       <Figures statistics={statistics} />
-      <HoursChart title={t("statistics.perProject")} {...highest(statistics.byProject)} />
-      <HoursChart title={t("statistics.perWorker")} {...highest(statistics.byWorker)} />
-      <HoursChart
-        title={t("statistics.perWeek")}
-        note={isCut && t("statistics.latest", { shown: weeks.length })}
-        bars={weeks.map(({ week, minutes }) => ({ name: Number(week.slice(-2)), minutes }))}
-        areNumbered
-      />
+      <Ranking title={t("statistics.perProject")} sums={statistics.byProject} />
+      <Ranking title={t("statistics.perWorker")} sums={statistics.byWorker} />
+      <Card title={t("statistics.perWeek")}>
+        <HoursChart
+          label={t("statistics.perWeek")}
+          bars={weeks.map(({ week, minutes }) => ({ number: Number(week.slice(-2)), minutes }))}
+        />
+        {isCut && <Text kind="detail">{t("statistics.latest", { shown: weeks.length })}</Text>}
+      </Card>
       <TotalsTable statistics={statistics} />
     </>
   );
