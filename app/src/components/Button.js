@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { ActivityIndicator, TouchableRipple } from "react-native-paper";
+import { TouchableRipple } from "react-native-paper";
 import { colors, radius, size, space, tones } from "../assets/theme";
 import Icon from "./Icon";
+import Spinner from "./Spinner";
 import Text from "./Text";
 
 const LOOKS = {
@@ -32,7 +33,7 @@ const Button = ({
       {...props}
     >
       <View style={styles.content}>
-        {isBusy && <ActivityIndicator aria-hidden size={20} color={text} />}
+        {isBusy && <Spinner aria-hidden color={text} />}
         {icon && !isBusy ? <Icon name={icon} size={20} color={text} /> : null}
         <Text kind="strong" color={text} style={styles.label}>
           {label}
