@@ -6,21 +6,34 @@ const GRACE_MS = 500;
 
 const otherTabs = new BroadcastChannel(NAME);
 const reload = () => window.location.reload();
-let isOwn = false;
+let turn = null;
 
 const hold = (options) =>
-  new Promise((resolve) => {
+  new Promise((resolve, reject) => {
     navigator.locks
       .request(NAME, options, (lock) => {
-        resolve((isOwn = Boolean(lock)));
+        resolve(Boolean(lock));
         return lock && new Promise(() => {});
       })
-      // A browser that refuses locks refuses all storage, which the start then reports.
-      .catch(() => resolve(!options.signal));
+      .catch((error) => (options.signal?.aborted ? resolve(false) : reject(error)));
   });
 
+/** Keeps this tab's next page from taking the lock while the tab in use happens to reload. */
+const standBack = () => sessionStorage.setItem(NAME, "waiting");
+
+async function holdIfFree() {
+  const standsBack = sessionStorage.getItem(NAME);
+  sessionStorage.removeItem(NAME);
+  if (standsBack) return false;
+  return (await hold({ ifAvailable: true })) || hold({ signal: AbortSignal.timeout(GRACE_MS) });
+}
+
 // A waiting tab has nothing to lose, and its version's files have just been removed.
-navigator.serviceWorker?.addEventListener("controllerchange", () => isOwn || reload());
+navigator.serviceWorker?.addEventListener("controllerchange", () => {
+  if (turn !== "otherTab") return;
+  standBack();
+  reload();
+});
 
 export default {
   reload,
@@ -28,17 +41,21 @@ export default {
   /** Gives "own", "otherTab" or "insecure". `giveWay` is called when another tab asks for its turn. */
   async claim(giveWay) {
     if (!window.isSecureContext) return "insecure";
-    otherTabs.onmessage = () => isOwn && giveWay();
-    const isHeld =
-      (await hold({ ifAvailable: true })) ||
-      (await hold({ signal: AbortSignal.timeout(GRACE_MS) }));
-    return isHeld ? "own" : "otherTab";
+    otherTabs.onmessage = () => {
+      if (turn !== "own") return;
+      standBack();
+      giveWay();
+    };
+    turn = (await holdIfFree()) ? "own" : "otherTab";
+    return turn;
   },
 
   /** Resolves once the other tab has given way or is closed. */
   async takeOver() {
+    turn = null;
     const holding = hold({});
     otherTabs.postMessage("give way");
     await holding;
+    turn = "own";
   },
 };

@@ -33,6 +33,8 @@ const Gate = ({ children }) => {
   if (turn === "insecure")
     return <Obstacle icon="lock-open-outline" text={t("browser.insecure")} />;
 
+  if (turn === "blocked") return <Obstacle icon="ban-outline" text={t("browser.blocked")} />;
+
   if (turn !== "own") {
     const isBusy = turn === "takingOver";
     return (

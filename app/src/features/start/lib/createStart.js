@@ -2,7 +2,7 @@ import { createObservable } from "@oranota/client";
 
 /** Starts the session when it is this tab's turn, and ends it in good order before a page goes. */
 export default function createStart({ session, services: { tab, offlineCopy } }) {
-  // `turn` is what `tab.claim` gives, "takingOver", or null while a page comes or goes.
+  // `turn` is what `tab.claim` gives, "blocked", "takingOver", or null while a page comes or goes.
   const state = createObservable({ turn: null, hasUpdate: false });
 
   async function enter(turn) {
@@ -24,8 +24,8 @@ export default function createStart({ session, services: { tab, offlineCopy } })
 
     async begin() {
       // A tab that has to wait still speaks the user's language.
-      const [turn] = await Promise.all([tab.claim(reloadAfter), session.peek()]);
-      await enter(turn);
+      await session.peek();
+      await enter(await tab.claim(reloadAfter).catch(() => "blocked"));
     },
 
     async takeOver() {
