@@ -8,8 +8,7 @@ const doubles = readdirSync(phone("doubles"), { recursive: true })
   .filter((file) => file.endsWith(".js"))
   .map((file) => [`^${file.slice(0, -3).replace(path.sep, "/")}$`, phone("doubles", file)]);
 
-const UNCOMPILED =
-  "@?react-native|@?expo|@react-navigation|standard-navigation|immer|react-redux|mediabunny";
+const UNCOMPILED = "@?react-native|@?expo|@react-navigation|standard-navigation|immer|react-redux";
 
 function project(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -19,7 +18,12 @@ function project(platform) {
     testEnvironment: phone("environment.js"),
     setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: [phone("setup.js")],
-    moduleNameMapper: { ...Object.fromEntries(doubles), ...preset.moduleNameMapper },
+    moduleNameMapper: {
+      ...Object.fromEntries(doubles),
+      // Its CommonJS build, which saves compiling it.
+      "^mediabunny$": require.resolve("mediabunny"),
+      ...preset.moduleNameMapper,
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED})`,
       "/node_modules/(@react-native/babel-preset|react-native-worklets/plugin)/",

@@ -52,9 +52,9 @@ export function edit(report, fields) {
 export const attach = (report, attachment) =>
   edit(report, { attachments: [...report.attachments, attachment] });
 
-export function assertRoomForVoiceNote(report, unfinishedCount) {
+export function assertRoomForVoiceNote(report) {
   assertDraft(report);
-  if (!hasRoomForVoiceNote(report, unfinishedCount)) throw new Refusal("TOO_MANY_VOICE_NOTES");
+  if (!hasRoomForVoiceNote(report)) throw new Refusal("TOO_MANY_VOICE_NOTES");
 }
 
 export const detach = (report, attachmentId) =>

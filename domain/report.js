@@ -46,9 +46,9 @@ export function absenceOf({ localPath, uploadState }) {
   return uploadState === "failed" ? "FILE_MISSING" : "FILE_NOT_ARRIVED";
 }
 
-/** Whether one more recording may begin, beside those that are not yet attached. */
-export const hasRoomForVoiceNote = (report, unfinishedCount) =>
-  attachmentsOfKind(report, "voice").length + unfinishedCount < LIMITS.voiceNotes;
+/** Whether one more recording may begin, beside the `takes` that are not yet attached. */
+export const hasRoomForVoiceNote = (report) =>
+  attachmentsOfKind(report, "voice").length + report.takes.length < LIMITS.voiceNotes;
 
 /** A draft keeps its material lines when its type changes, but only an assembly report shows them. */
 export const materialsOf = (report) => (report.type === "assembly" ? report.materials : []);

@@ -84,12 +84,9 @@ export function createRecorder({
 
   async function record(take, input, isNew) {
     if (isNew) {
-      const unfinished = await takes.list(take.reportId);
-      // As a change, it also has a new report listed and kept.
-      await reports.change(take.reportId, (report) => {
-        assertRoomForVoiceNote(report, unfinished.length);
-        return report;
-      });
+      // Even a change of nothing has a new report listed and kept.
+      await reports.change(take.reportId, (report) => report);
+      assertRoomForVoiceNote(await reports.get(take.reportId));
     }
     const name = await input.prepare();
     await takes.addSegment(take, name);

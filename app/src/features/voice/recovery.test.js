@@ -1,4 +1,4 @@
-import { edit } from "@oranota/domain";
+import { edit, unsign } from "@oranota/domain";
 import fc from "fast-check";
 import { FRAMES_PER_SECOND, framesIn } from "../../../../test/phone/adts";
 import { microphone } from "../../../../test/phone/doubles/expo-audio";
@@ -108,11 +108,12 @@ test("taps, interruptions and kills in any order lose no sound and leave nothing
   const step = fc.record({
     name: fc.constantFrom(
       ...["start", "start", "start", "start", "pause", "stop", "discard", "sign"],
-      ...["call", "lock", "mediaFailure", "fullDisk", "kill", "kill"],
+      ...["call", "lock", "mediaFailure", "kill", "kill"],
     ),
     report: fc.nat(1),
     // The next step comes before this one has been answered.
     isHasty: fc.boolean(),
+    isDiskFull: fc.nat(7).map((eighth) => eighth === 7),
     callsToLive: fc.nat(40),
   });
   microphone.isAllowed = true;
@@ -140,14 +141,16 @@ test("taps, interruptions and kills in any order lose no sound and leave nothing
         return take && discarded.add(take.id) && phone.recorder.discard(take);
       },
       sign: ({ report }) =>
-        phone.reports.sign(ids[report], { signerName: "Eva", image: new Uint8Array(9) }),
+        phone.reports
+          .sign(ids[report], { signerName: "Eva", image: new Uint8Array(9) })
+          .then(() => phone.reports.change(ids[report], unsign)),
       call: microphone.interrupt,
       lock: () => ["background", "active"].forEach(system.setAppState),
       mediaFailure: microphone.fail,
-      fullDisk: () => (disk.freeBytes = disk.freeBytes > 1000 ? 1000 : 2 ** 30),
     };
 
-    for (const { name, isHasty, ...details } of steps) {
+    for (const { name, isHasty, isDiskFull, ...details } of steps) {
+      disk.freeBytes = isDiskFull ? 1000 : 2 ** 30;
       if (name === "kill") {
         await phone.kill(details.callsToLive);
         phone = await startPhone();

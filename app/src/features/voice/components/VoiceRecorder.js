@@ -22,7 +22,7 @@ const VoiceRecorder = ({ report }) => {
   const discard = useDiscardTake();
   useOnLeave(report.id, () => recorder.stop("left"));
 
-  const isFull = !take && !hasRoomForVoiceNote(report, report.takes.length);
+  const isFull = !take && !hasRoomForVoiceNote(report);
   const isRecording = phase === "recording";
   // A second tap that comes while the microphone opens must not be taken for Stop.
   const hasBegun = useMeter(({ seconds }) => seconds > 0) || isRecording || phase === "paused";
