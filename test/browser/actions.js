@@ -1,6 +1,25 @@
 // What a fitter does with a report, on a page in English.
 import sharp from "sharp";
-import { button, field, see } from "../support/browser.js";
+import { button, field, see, signIn } from "../support/browser.js";
+import { createFirm } from "../support/firm.js";
+import { until } from "../support/until.js";
+
+/** A new firm, and a `page` on which its worker is signed in. */
+export async function openAsFitter(site, t, { language, ...pageOptions } = {}) {
+  const [firm, page] = await Promise.all([
+    createFirm(site.server, { language }),
+    site.open(t, pageOptions),
+  ]);
+  await signIn(page, firm.worker);
+  return { ...firm, page };
+}
+
+/** Waits until the server's version of a report `isReady`, and gives it. */
+export const storedReport = (person, id, isReady) =>
+  until(async () => {
+    const { status, body } = await person.call("GET", `/reports/${id}`);
+    return status === 200 && isReady(body) && body;
+  });
 
 export const dialog = (page, name) => page.getByRole("dialog", { name });
 
@@ -91,4 +110,11 @@ export async function sign(page, { name = "Eva Linden", answer = "Later" } = {})
 export async function submit(page) {
   await button(page, "Submit").click();
   await seeStatus(page, "Submitted");
+}
+
+/** Takes the network away and gives it back, which starts a sync. */
+export async function reconnect(page) {
+  await page.context().setOffline(true);
+  await page.waitForFunction("!navigator.onLine");
+  await page.context().setOffline(false);
 }
