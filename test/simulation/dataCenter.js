@@ -4,6 +4,7 @@ import path from "node:path";
 import { hash } from "@node-rs/argon2";
 import { buildApp } from "@oranota/server/src/app.js";
 import { attachmentKey } from "@oranota/server/src/features/attachments/present.js";
+import { tidyUp } from "@oranota/server/src/housekeeping.js";
 import { createPool, migrate } from "@oranota/server/src/libs/database.js";
 import { createMediaStore } from "@oranota/server/src/libs/mediaStore.js";
 import { backUpDatabase, backUpFolder } from "../support/backup.js";
@@ -58,12 +59,13 @@ export async function openDataCenter() {
   let app = null;
   let now = null;
   let runs = 0;
+  const clock = { now: () => new Date(now()) };
 
   const build = () =>
     buildApp({
       pool: turns.pool,
       media: turns.media,
-      clock: { now: () => new Date(now()) },
+      clock,
       publicUrl: ADDRESS,
     });
 
@@ -87,13 +89,14 @@ export async function openDataCenter() {
 
   return {
     restart,
+    killStalled: turns.killStalled,
     backUp,
 
     /** Starts a run, on that run's clock, with a firm that has only its two users. */
-    async reset(clock) {
+    async reset(runsClock) {
       turns.killStalled();
       await turns.endStalled();
-      now = clock;
+      now = runsClock;
       await blank.restoreDatabase();
       blank.restoreMedia();
       if ((runs += 1) % 50 === 0) await pool.query("VACUUM (TRUNCATE false)");
@@ -101,6 +104,9 @@ export async function openDataCenter() {
 
     serve: (request, trouble, onEnd) =>
       turns.take(() => (app ??= build()).inject(request), trouble, onEnd),
+
+    /** The server's hourly round, less its unfinished files, whose age is by the real clock. */
+    tidyUp: () => tidyUp({ pool, clock, media: { ...media, removePartialsBefore() {} } }),
 
     /** What the tables and the disk hold, read without the server's help. */
     async contents() {

@@ -1,18 +1,15 @@
 // What must hold on a device after every event.
-import { DAY_MS } from "@oranota/domain";
 import { areRivals, deletionFact, ensure, fileFact, grewFrom, isSubmitted } from "./record.js";
-
-const KEEP_MS = 30 * DAY_MS;
 
 /** Follows what one device shows and holds, and checks each change against the record. */
 export function watchDevice(world, device) {
-  const { record, scheduler } = world;
+  const { record } = world;
+  const { isOld } = record;
   const { name } = device;
   /** By report: the `version` on the device, and the `report` as its screen has it. */
   const shown = new Map();
   /** By file fact: the bytes that are on the device. */
   const held = new Map();
-  const isOld = (time) => scheduler.now() - time >= KEEP_MS;
 
   function checkWipe() {
     const ensureSafe = (fact, what) =>

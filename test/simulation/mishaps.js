@@ -21,7 +21,7 @@ export async function backUp(world) {
 async function restore(world, { database, media }) {
   const { dataCenter, record } = world;
   world.trace("server", `database: ${database?.name ?? "kept"}, media: ${media?.name ?? "kept"}`);
-  dataCenter.restart();
+  dataCenter.killStalled();
   await database?.restoreDatabase();
   media?.restoreMedia();
   if (database) record.office = structuredClone(database.office);
@@ -31,7 +31,11 @@ async function restore(world, { database, media }) {
 const leap = (name, weight, milliseconds) => ({
   name,
   weight,
-  run: ({ scheduler }) => scheduler.leap(milliseconds),
+  async run(world) {
+    world.scheduler.leap(milliseconds);
+    await world.dataCenter.tidyUp();
+    await surveyServer(world);
+  },
 });
 
 export const MISHAPS = [

@@ -1,5 +1,6 @@
 // The simulation's own record: what the users did, and what has really been on the server.
 // It knows nothing of histories, stamps or upload states.
+import { DAY_MS } from "@oranota/domain";
 
 export class BrokenPromise extends Error {}
 
@@ -77,6 +78,8 @@ export function createRecord(scheduler) {
         facts.set(key, { since: scheduler.now(), ...facts.get(key), goneAt: Infinity });
     },
 
+    /** Whether the 30 days for which spare files are kept have passed since then. */
+    isOld: (time) => scheduler.now() - time >= 30 * DAY_MS,
     /** When the server first held it, or undefined. */
     arrivedAt: (key) => facts.get(key)?.since,
     isOnServer: (key) => facts.get(key)?.goneAt === Infinity,

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import { sha256 } from "../support/samples.js";
 import { areRivals, ensure, fileFact, isSubmitted } from "./record.js";
 
-export const OUTCOMES = ["delivered", "conflict", "restore"];
+export const OUTCOMES = ["delivered", "conflict", "restore", "removed"];
 
 const shownOn = (device, id) => device.watch.shown.get(id) ?? {};
 
@@ -54,13 +54,18 @@ async function checkDevice(world, device) {
     ensure(sha256(disk.files.get(path)) === sum, `${name} holds a damaged file ${fact}`);
 }
 
-function outcomeOfFile({ record, devices }, fact) {
+function outcomeOfFile({ record, devices }, version, sum) {
+  const fact = fileFact(version.reportId, sum);
   if (record.isOnServer(fact)) return "delivered";
   const holder = devices.find(({ watch }) => watch.held.has(fact));
   ensure(!holder, `The server lacks the file ${fact}, which ${holder?.name} holds`);
-  // Each device's letting go was checked when it happened. Without a restore, it is only right for
-  // a file that the worker removed there while the other device kept it in the report.
-  return record.wasRestoredAway(fact) ? "restore" : "conflict";
+  // Each device's letting go was checked when it happened.
+  if (record.wasRestoredAway(fact)) return "restore";
+  const lists = (other) => other?.reportId === version.reportId && other.gist?.files.includes(sum);
+  const wasRemoved = record.versions.some((other) => lists(other.parent) && !lists(other));
+  const arrivedAt = record.arrivedAt(fact);
+  ensure(wasRemoved && (!arrivedAt || record.isOld(arrivedAt)), `The file ${fact} is lost`);
+  return "removed";
 }
 
 function outcomeOfSubmission(world, version) {
@@ -125,7 +130,7 @@ export async function judge(world) {
     count("reports", outcomeOfSubmission(world, version));
   for (const [id, [version]] of record.stored) {
     for (const sum of version.gist?.files ?? []) {
-      const outcome = outcomeOfFile(world, fileFact(id, sum));
+      const outcome = outcomeOfFile(world, version, sum);
       if (isSubmitted(version)) count("files", outcome);
     }
   }
