@@ -12,6 +12,8 @@ const ONE_AT_A_TIME = { uploads: 1, requests: 1 };
 export function createPace() {
   let sliceBytes = 2 * minSliceBytes;
   let isCareful = false;
+  // Whether a cut costs the whole slice, as behind a proxy that passes on only complete requests.
+  let cutsAreCostly = null;
   const resize = (bytes) =>
     (sliceBytes = Math.floor(Math.min(maxSliceBytes, Math.max(minSliceBytes, bytes))));
 
@@ -22,11 +24,12 @@ export function createPace() {
 
     noteSlice(bytes, elapsedMs) {
       const fitting = (bytes * AIM_MS) / Math.max(1, elapsedMs);
+      const most = cutsAreCostly ? sliceBytes + minSliceBytes / 2 : 2 * sliceBytes;
       // A short last slice is mostly round trip, and says nothing against the present size.
       resize(
         elapsedMs > AIM_MS
           ? Math.min(sliceBytes, fitting)
-          : Math.min(2 * sliceBytes, Math.max(sliceBytes, fitting)),
+          : Math.min(most, Math.max(sliceBytes, fitting)),
       );
     },
 
@@ -34,8 +37,10 @@ export function createPace() {
       if (elapsedMs < AIM_MS / LANES.requests) isCareful = false;
     },
 
-    /** A slice was cut and none of it arrived, as behind a proxy that takes whole requests first. */
-    noteLostSlice: () => resize(sliceBytes / 4),
+    noteCut(sentBytes, keptBytes) {
+      if (keptBytes > 0 && keptBytes < sentBytes) cutsAreCostly = false;
+      else if (keptBytes === 0 && (cutsAreCostly ??= true)) resize(sliceBytes * 0.7);
+    },
 
     noteTimeout() {
       isCareful = true;

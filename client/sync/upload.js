@@ -5,8 +5,8 @@ import { multipartRequest } from "./multipart.js";
 
 /** Moves files to the server, one request a step. */
 export function createUploader({ store, api, clock, crypto }, pace) {
-  // The items whose last slice broke off, so that only the server knows how much of it arrived.
-  const brokenOff = new Set();
+  // The length of each item's slice that broke off. Only the server knows how much of it arrived.
+  const brokenOff = new Map();
 
   async function sendSlice({ item, reportId, id, path, sizeBytes, receivedBytes }) {
     // The last byte makes the server finish a file, also one that it has whole but failed to finish.
@@ -17,7 +17,7 @@ export function createUploader({ store, api, clock, crypto }, pace) {
 
     const body = multipartRequest(crypto.uuid(), { id, offset }, bytes);
     const startedAt = clock.now();
-    brokenOff.add(item);
+    brokenOff.set(item, length);
     const answer = await api.call(
       { method: "POST", url: `/reports/${reportId}/attachments`, ...body },
       fileAnswer(id),
@@ -26,12 +26,12 @@ export function createUploader({ store, api, clock, crypto }, pace) {
     return answer;
   }
 
-  async function ask({ reportId, id, isGivenUp, receivedBytes }) {
+  async function ask({ item, reportId, id, isGivenUp, receivedBytes }) {
     const url = `/reports/${reportId}/attachments/${id}`;
     if (isGivenUp)
       return api.call({ method: "POST", url: `${url}/give-up`, data: {} }, fileAnswer(id));
     const answer = await api.call({ url }, fileAnswer(id));
-    if (answer.receivedBytes === receivedBytes) pace.noteLostSlice();
+    pace.noteCut(brokenOff.get(item), answer.receivedBytes - receivedBytes);
     return answer;
   }
 

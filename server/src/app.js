@@ -59,7 +59,7 @@ export function buildApp({ logger = false, trustProxy = false, webRoot, ...servi
   app.register(refusals);
   app.register(cookie);
   app.register(multipart);
-  app.register(compress, { encodings: ["gzip"], globalDecompression: false });
+  app.register(compress, { encodings: ["gzip"], threshold: 512, globalDecompression: false });
   app.register(fastifyStatic, { serve: false, cacheControl: false });
   app.register(signIn, services);
   for (const routes of FEATURES) app.register(routes, services);
