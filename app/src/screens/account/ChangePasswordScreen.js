@@ -8,11 +8,13 @@ import Text from "../../components/Text";
 import { showError, showResult } from "../../components/toast";
 import { PasswordField, useChangePassword } from "../../features/auth";
 import useForm from "../../hooks/useForm";
+import useGoBack from "../../hooks/useGoBack";
 
-const ChangePasswordScreen = ({ navigation }) => {
+const ChangePasswordScreen = () => {
   const { t } = useTranslation();
   const form = useForm(changePasswordSchema, { currentPassword: "", password: "" });
   const newInput = useRef(null);
+  const goBack = useGoBack();
   const change = useChangePassword();
 
   function save() {
@@ -21,7 +23,7 @@ const ChangePasswordScreen = ({ navigation }) => {
     change.mutate(passwords, {
       onSuccess() {
         showResult(t("auth.passwordChanged"));
-        navigation.goBack();
+        goBack();
       },
       onError: (error) =>
         error.code === "WRONG_PASSWORD"

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
 import { colors, size, space } from "../../assets/theme";
 import Button from "../../components/Button";
 import Note from "../../components/Note";
@@ -11,9 +12,13 @@ import useIsWide from "../../hooks/useIsWide";
 
 const WelcomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { wasEnded } = useAccount();
+  const { phase, wasEnded } = useAccount();
   const isWide = useIsWide();
   const enterDemo = useEnterDemo();
+  // Until a sign-out is on the disk, closing the app would undo it, so it must not look done.
+  if (phase === "starting")
+    return <ActivityIndicator aria-label={t("common.loading")} style={styles.content} />;
+
   return (
     <ScrollView style={styles.page} contentContainerStyle={[styles.content, isWide && styles.row]}>
       <Introduction style={isWide && styles.fill} />
