@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { space } from "../../../assets/theme";
 import Card from "../../../components/Card";
 import Note from "../../../components/Note";
+import ProjectDocument from "../../../components/ProjectDocument";
 import Text from "../../../components/Text";
 import Contact from "./Contact";
-import ProjectDocument from "./ProjectDocument";
 
 const Fact = ({ label, text }) =>
   text ? (

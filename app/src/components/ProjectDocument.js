@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { colors, tones } from "../../../assets/theme";
-import Icon from "../../../components/Icon";
-import ListRow from "../../../components/ListRow";
-import Progress from "../../../components/Progress";
-import useFormats from "../../../hooks/useFormats";
+import { colors, tones } from "../assets/theme";
+import Icon from "./Icon";
+import ListRow from "./ListRow";
+import Progress from "./Progress";
+import useFormats from "../hooks/useFormats";
 import useOpenDocument from "../hooks/useOpenDocument";
 
 const HELD = { name: "checkmark-circle", color: tones.good.text };

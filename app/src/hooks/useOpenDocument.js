@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
-import { showError } from "../../../components/toast";
-import useRuntime from "../../../hooks/useRuntime";
-import useWorkspace from "../../../hooks/useWorkspace";
+import { showError } from "../components/toast";
+import useRuntime from "./useRuntime";
+import useWorkspace from "./useWorkspace";
 
 /** `open()` fetches the document unless it is on the device. Meanwhile `share` runs from 0 to 1. */
 const useOpenDocument = (document) => {
