@@ -1,0 +1,25 @@
+// What a fitter does around reports, on a page in English.
+import { button, field } from "../support/browser.js";
+import { dialog } from "./actions.js";
+
+export const openTab = (page, name) => page.getByRole("tab", { name }).click();
+
+/** Signs out, and gives the text of the question that came first. */
+export async function signOut(page) {
+  const question = dialog(page, "Sign out?");
+  await openTab(page, "Settings");
+  await button(page, "Sign out").click();
+  const text = await question.innerText();
+  await button(question, "Sign out").click();
+  await button(page, "Try demo").waitFor();
+  return text;
+}
+
+/** Creates a project from the open draft's picker. */
+export async function createProjectForDraft(page, name) {
+  await page.getByRole("button", { name: "Project:" }).click();
+  await button(dialog(page, "Project"), "New project here").click();
+  await field(page, "Project name").fill(name);
+  await button(page, "Save").click();
+  await button(page, `Project: ${name}`).waitFor();
+}
