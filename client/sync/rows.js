@@ -26,7 +26,8 @@ export function createRowSenders({ store, api }) {
       return {
         id,
         deleted: true,
-        history: data.history,
+        // Answering a PUT, it is another device's deletion. That must not pass for the version sent.
+        history: data.status ? [...data.history, "deleted"] : data.history,
         stamp: response.headers[TRANSFER.stampHeader],
       };
     } catch (error) {
