@@ -128,7 +128,7 @@ export async function judge(world) {
   for (const device of devices) await checkDevice(world, device);
   for (const version of record.versions.filter(isSubmitted))
     count("reports", outcomeOfSubmission(world, version));
-  for (const [id, [version]] of record.stored) {
+  for (const [version] of record.stored.values()) {
     for (const sum of version.gist?.files ?? []) {
       const outcome = outcomeOfFile(world, version, sum);
       if (isSubmitted(version)) count("files", outcome);
