@@ -1,7 +1,7 @@
 export { createEmitter, createObservable } from "./observable.js";
 export { createQueue } from "./queue.js";
 export { createRuntime } from "./runtime.js";
-export { isUnanswered } from "./session/http.js";
+export { answerWith, isUnanswered } from "./session/http.js";
 export { extensionOf } from "./store/folder.js";
 export { partPath } from "./store/takes.js";
 export { sendInBackground } from "./sync/background.js";

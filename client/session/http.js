@@ -8,6 +8,9 @@ const PATIENT_LIMIT_MS = 60 * 60_000;
 
 const anyObject = z.looseObject({});
 
+/** The schema of an answer that is told from a portal's JSON by one of its fields. */
+export const answerWith = (field) => anyObject.refine((body) => field in body);
+
 const refusalBody = z.object({
   error: z.object({
     code: z.string().regex(/^[A-Z][A-Z_]+$/),

@@ -1,3 +1,4 @@
+import { answerWith } from "@oranota/client";
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
@@ -8,10 +9,10 @@ import useWorkspace from "./useWorkspace";
 const REFRESH_MS = 15_000;
 
 /**
- * The server's answer to a `request` of the office, kept fresh while its screen shows. Without the
- * server, `data` is the last answer that this device got, and `staleSince` is when it came.
+ * The server's answer to a request of the office, which `expects` a field in it, kept fresh while its
+ * screen shows. Without the server, `data` is the last answer, and `staleSince` is when it came.
  */
-const useOfficePage = (request, options) => {
+const useOfficePage = ({ expects, ...request }, options) => {
   const { api, officePages } = useWorkspace();
   const isFocused = useIsFocused();
   const isOnline = useSelector((state) => state.connection.connection === "online");
@@ -20,7 +21,7 @@ const useOfficePage = (request, options) => {
   const { data, error, isPending, dataUpdatedAt, errorUpdatedAt, refetch } = useQuery({
     queryKey: queryKeys.office("server", request),
     async queryFn() {
-      const answer = await api.call(request);
+      const answer = await api.call(request, answerWith(expects));
       // A busy or full disk is no reason to keep the answer from the screen.
       Promise.allSettled([officePages.put(key, answer)]);
       return answer;

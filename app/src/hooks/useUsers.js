@@ -1,5 +1,5 @@
 import useOfficePage from "./useOfficePage";
 
-const useUsers = () => useOfficePage({ url: "/users" });
+const useUsers = () => useOfficePage({ url: "/users", expects: "users" });
 
 export default useUsers;

@@ -1,3 +1,4 @@
+import { answerWith } from "@oranota/client";
 import { Refusal } from "@oranota/domain";
 
 const MIME_TYPES = { csv: "text/csv", pdf: "application/pdf" };
@@ -14,19 +15,24 @@ async function fetchFile(api, url, extension, params) {
 export const reportsRequest = (filter, cursor) => ({
   url: "/admin/reports",
   params: { ...paramsOf(filter), cursor },
+  expects: "reports",
 });
 
 export const totalsRequest = (filter) => ({
   url: "/admin/reports/totals",
   params: paramsOf(filter),
+  expects: "totalMinutes",
 });
 
-export const filterChoicesRequest = { url: "/admin/filters" };
+export const filterChoicesRequest = { url: "/admin/filters", expects: "projects" };
 
-export const reportRequest = (id) => ({ url: `/reports/${encodeURIComponent(id)}` });
+export const reportRequest = (id) => ({
+  url: `/reports/${encodeURIComponent(id)}`,
+  expects: "history",
+});
 
 export const reviewReport = (api, id) =>
-  api.call({ method: "POST", url: `/reports/${id}/review`, data: {} });
+  api.call({ method: "POST", url: `/reports/${id}/review`, data: {} }, answerWith("history"));
 
 export const fetchReportPdf = (api, id) => fetchFile(api, `/reports/${id}/pdf`, "pdf");
 

@@ -1,7 +1,12 @@
-export const inviteUser = (api, data) => api.call({ method: "POST", url: "/users", data });
+import { answerWith } from "@oranota/client";
 
-export const changeUser = (api, id, data) =>
-  api.call({ method: "PATCH", url: `/users/${id}`, data });
+const invitation = answerWith("invitationUrl");
+
+export const inviteUser = (api, data) =>
+  api.call({ method: "POST", url: "/users", data }, invitation);
 
 export const inviteAgain = (api, id, data) =>
-  api.call({ method: "POST", url: `/users/${id}/invitation`, data });
+  api.call({ method: "POST", url: `/users/${id}/invitation`, data }, invitation);
+
+export const changeUser = (api, id, data) =>
+  api.call({ method: "PATCH", url: `/users/${id}`, data }, answerWith("role"));
