@@ -67,6 +67,7 @@ async function unpauseOnOldAndroid(recorder) {
 function createInput() {
   let session = null;
   let recorder = null;
+  let uri = null;
   let isRunning = false;
   let spaceCheck = { at: 0, isStorageFull: false };
 
@@ -80,13 +81,14 @@ function createInput() {
       recorder.addListener("recordingStatusUpdate", ({ isFinished }) => {
         if (isFinished) isRunning = false;
       });
-      return new File(recorder.uri).name;
+      uri = recorder.uri;
+      return new File(uri).name;
     },
 
     record(secondsLeft) {
       recorder.record({ forDuration: secondsLeft });
       // iOS reports no failure of `record`, and only this property is the system's own word.
-      if (!recorder.isRecording) throw new Refusal("MICROPHONE_BUSY");
+      if (!recorder.isRecording || recorder.uri !== uri) throw new Refusal("MICROPHONE_BUSY");
       isRunning = true;
     },
 
@@ -106,8 +108,11 @@ function createInput() {
       if (!session) return;
       if (isRunning) await Promise.allSettled([unpauseOnOldAndroid(recorder)]);
       await Promise.allSettled([recorder?.stop()]);
+      // When its media services are reset, iOS moves the recorder to a new file and may start it there.
+      const unasked = recorder && recorder.uri !== uri ? new File(recorder.uri) : null;
       recorder?.release();
       await session.release();
+      if (unasked?.exists) unasked.delete();
       removeEmptyFiles();
     },
   };

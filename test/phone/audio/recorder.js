@@ -64,7 +64,7 @@ class AudioRecorder extends SharedObject {
     const [from, to] = [this.seconds, until].map((time) => Math.round(time * FRAMES_PER_SECOND));
     const numbers = Array.from({ length: to - from }, (_, i) => microphone.frames.length + i);
     fs.appendFileSync(this.file.path, Buffer.concat(numbers.map(adtsFrame)));
-    microphone.frames.push(...numbers);
+    if (!this.wasReset) microphone.frames.push(...numbers);
     Object.assign(this, { seconds: until, decibels });
     if (until === this.limit) this.finish();
   }
@@ -117,6 +117,7 @@ export const microphone = {
   fail() {
     for (const recorder of recorders) {
       recorder.finish("failed");
+      recorder.wasReset = Boolean(recorder.limit);
       if (isIos && recorder.options) recorder.prepare(recorder.options);
     }
   },

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 import { size } from "../../../assets/theme";
 import Button from "../../../components/Button";
 import errorText from "../../../components/errorText";
 import Note from "../../../components/Note";
 import Row from "../../../components/Row";
+import Spinner from "../../../components/Spinner";
 import Text from "../../../components/Text";
 import useDiscardTake from "../hooks/useDiscardTake";
 import useRetryTake from "../hooks/useRetryTake";
@@ -26,8 +26,8 @@ const UnfinishedNote = ({ take }) => {
       </Row>
     </Note>
   ) : (
-    <Row role="status">
-      <ActivityIndicator aria-hidden style={styles.spinner} />
+    <Row role="status" style={styles.row}>
+      <Spinner aria-hidden />
       <Text kind="detail" style={styles.text}>
         {t("voice.saving")}
       </Text>
@@ -38,6 +38,6 @@ const UnfinishedNote = ({ take }) => {
 export default UnfinishedNote;
 
 const styles = StyleSheet.create({
-  spinner: { width: size.target, height: size.target },
+  row: { minHeight: size.target },
   text: { flex: 1 },
 });
