@@ -16,11 +16,7 @@ export default async function documentRoutes(app, services) {
   app.get("/documents/:id", { ...byId, compress: false }, async ({ user, params }, reply) => {
     const { fileName, mimeType } = await visibleDocument(pool, user, params.id);
     const { root, name } = media.locate(documentKey(params.id));
-    // Shown as a page at this address, an HTML or SVG file would run as the app.
-    return reply
-      .type(mimeType)
-      .header("content-security-policy", "sandbox; default-src 'none'")
-      .download(name, fileName, { root, contentType: false });
+    return reply.type(mimeType).download(name, fileName, { root, contentType: false });
   });
 
   app.delete("/documents/:id", forAdmins, ({ user, params }) =>
