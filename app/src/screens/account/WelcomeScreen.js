@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 import { colors, size, space } from "../../assets/theme";
 import Button from "../../components/Button";
 import Note from "../../components/Note";
+import Spinner from "../../components/Spinner";
 import { Introduction } from "../../features/auth";
 import { useEnterDemo } from "../../features/demo";
 import { AppLanguageField } from "../../features/settings";
@@ -17,7 +17,7 @@ const WelcomeScreen = ({ navigation }) => {
   const enterDemo = useEnterDemo();
   // Until a sign-out is on the disk, closing the app would undo it, so it must not look done.
   if (phase === "starting")
-    return <ActivityIndicator aria-label={t("common.loading")} style={styles.content} />;
+    return <Spinner aria-label={t("common.loading")} style={styles.content} />;
 
   return (
     <ScrollView style={styles.page} contentContainerStyle={[styles.content, isWide && styles.row]}>

@@ -1,11 +1,11 @@
 import { coordinatesOf } from "@oranota/domain";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native-paper";
 import { colors } from "../../../assets/theme";
 import Card from "../../../components/Card";
 import IconButton from "../../../components/IconButton";
 import ListRow from "../../../components/ListRow";
 import PermissionNote from "../../../components/PermissionNote";
+import Spinner from "../../../components/Spinner";
 import useFormats from "../../../hooks/useFormats";
 
 /** Shows what `usePosition` gives. */
@@ -25,7 +25,7 @@ const PositionCard = ({ position, isDenied, isSearching, search }) => {
   }
 
   const after = isSearching ? (
-    <ActivityIndicator aria-hidden size={24} />
+    <Spinner aria-hidden />
   ) : (
     <IconButton
       icon="refresh"
