@@ -11,8 +11,27 @@ pg.types.setTypeParser(pg.types.builtins.DATE, (date) => date);
 // A lost connection also fails the query that uses it. With no listener it would end the process.
 const leaveToQueries = () => {};
 
+const statementNames = new Map();
+
+/**
+ * Names each statement that has values, so that a connection parses and plans it only once. That
+ * is most of what a report's write would cost PostgreSQL.
+ */
+class PreparingClient extends pg.Client {
+  query(text, values, callback) {
+    if (typeof text !== "string" || !values) return super.query(text, values, callback);
+    if (!statementNames.has(text)) statementNames.set(text, `oranota_${statementNames.size}`);
+    return super.query({ name: statementNames.get(text), text }, values, callback);
+  }
+}
+
+/** For a statement whose best plan depends on its values. */
+export const plannedAnew = (text) => ({ text });
+
+const POOL_OPTIONS = { Client: PreparingClient, connectionTimeoutMillis: 10_000 };
+
 export function createPool(databaseUrl, options) {
-  return new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000, ...options })
+  return new pg.Pool({ connectionString: databaseUrl, ...POOL_OPTIONS, ...options })
     .on("error", leaveToQueries)
     .on("connect", (client) => client.on("error", leaveToQueries));
 }

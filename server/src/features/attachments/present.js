@@ -9,14 +9,14 @@ export async function presentAttachment({ media }, row, id) {
   if (!listed) throw new Refusal("NOT_FOUND");
   const { uploadState, mimeType } = row.files.find((file) => file.id === id);
   const isUploaded = uploadState === "uploaded";
+  // No byte can have come ahead of its report, so for a new one the disk need not be asked.
+  const partialSize = () => (row.isNew ? 0 : media.partialSize(attachmentKey(row.id, id)));
   return {
     ...listed,
     reportId: row.id,
     uploadState,
     mimeType,
-    receivedBytes: isUploaded
-      ? listed.sizeBytes
-      : await media.partialSize(attachmentKey(row.id, id)),
+    receivedBytes: isUploaded ? listed.sizeBytes : await partialSize(),
     remoteUrl: isUploaded ? `/reports/${row.id}/attachments/${id}/file` : null,
   };
 }

@@ -1,4 +1,4 @@
-import { firstRow, rows } from "../../libs/database.js";
+import { firstRow, plannedAnew, rows } from "../../libs/database.js";
 import { matching } from "./filter.js";
 
 /**
@@ -11,8 +11,8 @@ export function listReceivedReports(db, orgId, { cursor, ...filter }, { columns,
     (SELECT date, created_at, id FROM reports WHERE org_id = $1 AND id = $${values.length + 1})`;
   return rows(
     db,
-    `SELECT ${columns} FROM reports r WHERE ${where} ${cursor ? afterCursor : ""}
-     ORDER BY r.date ${order}, r.created_at ${order}, r.id ${order} LIMIT ${limit}`,
+    plannedAnew(`SELECT ${columns} FROM reports r WHERE ${where} ${cursor ? afterCursor : ""}
+     ORDER BY r.date ${order}, r.created_at ${order}, r.id ${order} LIMIT ${limit}`),
     cursor ? [...values, cursor] : values,
   );
 }
@@ -21,8 +21,8 @@ export function sumReceivedReports(db, orgId, filter) {
   const { where, values } = matching(orgId, filter);
   return firstRow(
     db,
-    `SELECT count(*)::integer, coalesce(sum(r.total_minutes), 0)::float8 AS "totalMinutes"
-     FROM reports r WHERE ${where}`,
+    plannedAnew(`SELECT count(*)::integer, coalesce(sum(r.total_minutes), 0)::float8 AS "totalMinutes"
+     FROM reports r WHERE ${where}`),
     values,
   );
 }

@@ -7,7 +7,7 @@ export async function presentReport(services, stored) {
     return { id: stored.id, deleted: true, history: stored.history, stamp: stored.stamp };
   }
   const row = await withoutLostFiles(services, stored);
-  const { position: _position, files: _files, content, names, ...columns } = row;
+  const { position: _position, files: _files, isNew: _isNew, content, names, ...columns } = row;
   return {
     ...columns,
     ...content,

@@ -53,7 +53,7 @@ export async function writeReport(services, user, id, body) {
     const step = await addStep(db, user.id, now);
     if (!(await upsertReport(db, user, { id, ...next }, step, now))) throw new Refusal("NOT_FOUND");
     await listAttachments(db, user.id, id, body.attachments ?? [], now);
-    return { outcome, row: await findReport(db, id) };
+    return { outcome, row: { ...(await findReport(db, id)), isNew: !stored } };
   });
 
   const stored = await presentReport(services, row);

@@ -1,4 +1,4 @@
-import { rows } from "../../libs/database.js";
+import { plannedAnew, rows } from "../../libs/database.js";
 import { matching } from "../inbox/filter.js";
 
 /**
@@ -9,7 +9,7 @@ export function listSums(db, orgId, filter) {
   const { where, values } = matching(orgId, filter);
   return rows(
     db,
-    `SELECT sums.*, coalesce(p.name, u.display_name) AS name
+    plannedAnew(`SELECT sums.*, coalesce(p.name, u.display_name) AS name
      FROM (
        SELECT r.project_id AS "projectId", r.user_id AS "userId", r.date, r.type,
          sum(r.total_minutes)::float8 AS minutes, count(*)::integer
@@ -18,7 +18,7 @@ export function listSums(db, orgId, filter) {
      ) sums
      LEFT JOIN projects p ON p.id = "projectId"
      LEFT JOIN users u ON u.id = "userId"
-     ORDER BY date, minutes DESC, name`,
+     ORDER BY date, minutes DESC, name`),
     values,
   );
 }
