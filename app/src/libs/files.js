@@ -2,15 +2,19 @@ import { Directory, File, FileMode, Paths } from "expo-file-system";
 
 export const folderOf = (workspace) => new Directory(Paths.document, "workspaces", workspace);
 
+export function writeInFull(file, bytes) {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  file.write(bytes);
+  // When the disk fills up midway, Android writes what fits and reports nothing.
+  if (file.size !== bytes.length) throw new Error("The file was not written in full.");
+}
+
 export default function files(workspace) {
   const folder = folderOf(workspace);
   const fileAt = (path) => new File(folder, path);
 
   return {
-    async write(path, bytes) {
-      folder.create({ intermediates: true, idempotent: true });
-      fileAt(path).write(bytes);
-    },
+    write: async (path, bytes) => writeInFull(fileAt(path), bytes),
 
     async read(path, offset = 0, length) {
       const file = fileAt(path);

@@ -2,6 +2,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
+import { Platform } from "react-native";
 import { later } from "../system";
 
 let container;
@@ -97,10 +98,11 @@ export class File extends Entry {
   }
 
   write(content, { encoding = "utf8", append = false } = {}) {
-    // It is not atomic: a full disk leaves what fitted.
+    // A full disk leaves what fitted. Android makes one write call and does not look at its count.
     const fitting = content.slice(0, disk.freeBytes);
     fs.writeFileSync(this.path, fitting, { encoding, flag: append ? "a" : "w" });
-    if (fitting.length < content.length) throw new Error("No space left on device");
+    const isUnnoticed = Platform.OS === "android" && fitting.length > 0;
+    if (fitting.length < content.length && !isUnnoticed) throw new Error("No space left on device");
   }
 
   bytesSync = () => new Uint8Array(fs.readFileSync(this.path));

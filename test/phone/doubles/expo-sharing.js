@@ -1,7 +1,7 @@
 import { later } from "../system";
 import { File } from "./expo-file-system";
 
-/** `shared` has the `name`, `bytes` and `mimeType` of each file that the sheet was given. */
+/** `shared` has the `uri`, `name`, `bytes` and `mimeType` of each file that the sheet was given. */
 export const shareSheet = { shared: [], isOpen: false };
 
 beforeEach(() => Object.assign(shareSheet, { shared: [], isOpen: false }));
@@ -12,5 +12,5 @@ export async function shareAsync(uri, { mimeType } = {}) {
   shareSheet.isOpen = true;
   await later();
   shareSheet.isOpen = false;
-  shareSheet.shared.push({ name: file.name, bytes: file.bytesSync(), mimeType });
+  shareSheet.shared.push({ uri, name: file.name, bytes: file.bytesSync(), mimeType });
 }
