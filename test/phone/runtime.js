@@ -1,4 +1,4 @@
-import { createRuntime } from "@oranota/client";
+import { createRuntime, sendInBackground } from "@oranota/client";
 import { cleanup } from "@testing-library/react-native";
 import phoneServices from "../../app/src/libs";
 
@@ -16,6 +16,14 @@ export async function closeApp() {
 
 afterEach(closeApp);
 
+/** What a new process has before it shows a screen or runs the background task. */
+export async function newRuntime(services) {
+  await closeApp();
+  running = createRuntime({ ...phoneServices, ...services });
+  sendInBackground(running);
+  return running;
+}
+
 /** For an app that was killed, and so cannot be asked to close. */
 export const forgetApp = () => void (running = null);
 
@@ -24,9 +32,7 @@ export const forgetApp = () => void (running = null);
  * last time, unless it is to start `as` "demo" or as the worker of a firm.
  */
 export async function startRuntime({ as, services } = {}) {
-  await closeApp();
-  running = createRuntime({ ...phoneServices, ...services });
-  const { session } = running;
+  const { session } = await newRuntime(services);
   await session.start();
   if (as === "demo") await session.enterDemo();
   else if (as)
