@@ -43,6 +43,17 @@ const WRITTEN_TEXT = [
   `${SHOWN} > TemplateLiteral > TemplateElement[value.raw=${WORD}]`,
 ].map((selector) => ({ selector, message: "Text belongs in domain/locales." }));
 
+const NOT_IN_HERMES = [
+  "toSorted",
+  "groupBy",
+  "fromAsync",
+  "formatToParts",
+  "DisplayNames",
+  "ListFormat",
+  "RelativeTimeFormat",
+  "Segmenter",
+].map((property) => ({ property, message: "A phone's engine, Hermes, lacks it." }));
+
 export default defineConfig([
   globalIgnores(["**/dist", "**/.expo"]),
   js.configs.recommended,
@@ -69,6 +80,11 @@ export default defineConfig([
       "prefer-const": ["error", { destructuring: "all" }],
       "no-unused-vars": ["error", { argsIgnorePattern: "^_", varsIgnorePattern: "^_" }],
     },
+  },
+  {
+    files: ["{domain,client,app/src}/**"],
+    ignores: ["**/*.{test,web}.js"],
+    rules: { "no-restricted-properties": ["error", ...NOT_IN_HERMES] },
   },
   imports(["domain/**"], PLATFORM, workspaces("app|client|server")),
   imports(["client/**"], PLATFORM, workspaces("app|server")),

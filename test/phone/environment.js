@@ -7,6 +7,7 @@ import * as pictures from "../support/pictures.js";
 
 const NOT_IN_HERMES = [
   "crypto",
+  "FinalizationRegistry",
   "WebAssembly",
   "SharedArrayBuffer",
   "Intl.DisplayNames",
