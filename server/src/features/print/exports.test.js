@@ -124,12 +124,14 @@ test("the timesheet has an overview, then each worker's own pages, namesakes apa
     /Anna Berger 1 8 h 30 min Jan Kowal 1 255 h 0 min Jan Kowal 1 8 h 30 min Total 272 h 0 min/,
   );
   assert.deepEqual(
-    pages.slice(1).map((page) => [/\S+@\S+/.exec(page)[0], /Total (.+? min)/.exec(page)?.[1]]),
+    pages
+      .slice(1)
+      .map((page) => [/\S+@\S+/.exec(page)[0], /Total (.+? min)/.exec(page)?.[1], page.slice(-6)]),
     [
-      [admin.email, "8 h 30 min"],
-      [worker.email, undefined],
-      [worker.email, "255 h 0 min"],
-      [namesake.email, "8 h 30 min"],
+      [admin.email, "8 h 30 min", "1 of 1"],
+      [worker.email, undefined, "1 of 2"],
+      [worker.email, "255 h 0 min", "2 of 2"],
+      [namesake.email, "8 h 30 min", "1 of 1"],
     ],
   );
   assert.match(

@@ -16,9 +16,9 @@ export const printedFiles = ({ attachments }) => attachments.filter(({ kind }) =
 
 async function shrink(bytes, edge, maxBytes) {
   const { data, info } = await sharp(bytes, { autoOrient: true, limitInputPixels: 50e6 })
-    .resize(edge, edge, { fit: "inside", withoutEnlargement: true })
+    .resize(edge, edge, { fit: "inside", withoutEnlargement: true, kernel: "linear" })
     .flatten({ background: "white" })
-    .jpeg({ quality: 75 })
+    .jpeg({ quality: 75, optimiseCoding: false })
     .toBuffer({ resolveWithObject: true });
   const { width, height } = info;
   if (data.length <= maxBytes) return { jpeg: data, width, height };

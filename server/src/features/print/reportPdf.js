@@ -90,12 +90,8 @@ function photos(sheet, report, pictures) {
   return blocks;
 }
 
-/** The PDF of a report as `presentReport` gives it: `{ filename, content }`. */
-export async function reportPdf(media, report, { firm, language }) {
-  const t = translator(language);
-  const pictures = await loadPictures(media, report);
-  const [title, subtitle] = [t(`common.reportOfType.${report.type}`), referenceOf(report)];
-  const sheet = createStationery({ firm, language, title, subtitle });
+async function* printReport(sheet, report, pictures) {
+  const { t } = sheet;
   const facts = [
     [t("common.field.date"), { strong: sheet.formats.day(report.date) }],
     [t("common.field.project"), { strong: report.projectName }],
@@ -112,8 +108,17 @@ export async function reportPdf(media, report, { firm, language }) {
     signature: signature(sheet, report, pictures),
     photos: photos(sheet, report, pictures),
   }).flatMap(([field, content]) => sheet.section(t(`common.field.${field}`), content));
+  yield* sheet.print([...sheet.opening(facts), ...blocks]);
+  yield* sheet.paper.end();
+}
+
+/** The PDF of a report as `presentReport` gives it: `{ filename, content }`. */
+export async function reportPdf(media, report, { firm, language }) {
+  const pictures = await loadPictures(media, report);
+  const title = translator(language)(`common.reportOfType.${report.type}`);
+  const sheet = createStationery({ firm, language, title, subtitle: referenceOf(report) });
   return {
-    filename: fileName([title, subtitle], "pdf"),
-    content: await buffer(sheet.print(facts, blocks)),
+    filename: fileName([title, referenceOf(report)], "pdf"),
+    content: await buffer(printReport(sheet, report, pictures)),
   };
 }

@@ -15,6 +15,7 @@ export function createStationery({ firm, language, title, subtitle }) {
   const name = `${title} ${subtitle}`.trim();
   const paper = createPaper({ title: name, author: firm, language });
 
+  /** `facts` are [label, value]. Those without a value are left out. */
   const opening = (facts) => [
     ...paragraph(paper, firm, "firm"),
     gap(6),
@@ -35,21 +36,16 @@ export function createStationery({ firm, language, title, subtitle }) {
     ...paragraph(paper, t("print.unprintable", { sign: UNPRINTABLE }), "detail"),
   ];
 
-  const footer = (page, pages) => [
-    ...rule(paper),
-    gap(5),
-    ...row(
-      paper,
-      FOOTER_COLUMNS,
-      [`${firm} · ${name}`, t("print.page", { page, pages })],
-      "detail",
-    ),
-  ];
+  const footer = (names) => (page, pages) => {
+    const cells = [names.filter(Boolean).join(" · "), t("print.page", { page, pages })];
+    return [...rule(paper), gap(5), ...row(paper, FOOTER_COLUMNS, cells, "detail")];
+  };
 
   return {
     paper,
     t,
     formats: formatsFor(language),
+    opening,
 
     /** A heading above `blocks`, or nothing if there are none. */
     section: (heading, blocks) =>
@@ -57,10 +53,11 @@ export function createStationery({ firm, language, title, subtitle }) {
         ? [...keptWithNext([gap(20), ...paragraph(paper, heading, "heading"), gap(4)]), ...blocks]
         : [],
 
-    /** Yields the file's bytes. `facts` are [label, value]; those without a value are left out. */
-    print(facts, blocks) {
-      const all = [...opening(facts), ...blocks];
-      return paper.print(paper.hasUnprintable() ? [...all, ...legend()] : all, footer);
-    },
+    /** Yields pages that are numbered by themselves. Their footer names the `part`, if any. */
+    print: (blocks, part) =>
+      paper.print(
+        paper.hasUnprintable() ? [...blocks, ...legend()] : blocks,
+        footer([firm, name, part]),
+      ),
   };
 }

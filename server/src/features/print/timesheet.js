@@ -1,7 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { formatsFor, LIMITS, referenceOf, Refusal, translator } from "@oranota/domain";
 import { createTable, paragraph } from "../../libs/pdf/blocks.js";
-import { gap, PAGE_BREAK } from "../../libs/pdf/pages.js";
+import { gap } from "../../libs/pdf/pages.js";
 import { createStationery } from "./stationery.js";
 import { createTimesTable } from "./timesTable.js";
 
@@ -27,7 +27,8 @@ function byWorker(reports, language) {
   })).sort((a, b) => a.name.localeCompare(b.name, language));
 }
 
-function overview({ paper, t, formats }, workers, reports) {
+function overview({ paper, t, formats }, workers) {
+  if (workers.length === 0) return paragraph(paper, t("print.noReports"));
   const duration = (some) =>
     formats.duration(some.reduce((sum, report) => sum + report.totalMinutes, 0));
   const table = createTable(paper, [
@@ -35,9 +36,9 @@ function overview({ paper, t, formats }, workers, reports) {
     { title: t("common.tabs.Reports"), width: 60, isRight: true },
     { title: t("print.duration"), width: 110, isRight: true },
   ]);
-  for (const { name, reports: own } of workers)
-    table.add([name, formats.number(own.length), duration(own)]);
-  return table.end([t("common.field.total"), duration(reports)]);
+  for (const { name, reports } of workers)
+    table.add([name, formats.number(reports.length), duration(reports)]);
+  return table.end([t("common.field.total"), duration(workers.flatMap(({ reports }) => reports))]);
 }
 
 async function timesOf(sheet, { name, email, reports }) {
@@ -57,14 +58,15 @@ async function timesOf(sheet, { name, email, reports }) {
   return table.end();
 }
 
-async function contentOf(sheet, workers, reports) {
-  const summary = (blocks) => sheet.section(sheet.t("common.field.workingTime"), blocks);
-  if (workers.length === 0) return summary(paragraph(sheet.paper, sheet.t("print.noReports")));
-  if (workers.length === 1) return [gap(12), ...(await timesOf(sheet, workers[0]))];
-  const parts = [summary(overview(sheet, workers, reports))];
-  // Each worker's pages can be handed out on their own.
-  for (const worker of workers) parts.push(PAGE_BREAK, await timesOf(sheet, worker));
-  return parts.flat();
+/** Each worker's pages can be handed out on their own, and only one worker's are in memory. */
+async function* printWorkers(sheet, opening, workers) {
+  if (workers.length === 1) {
+    yield* sheet.print([...opening, gap(12), ...(await timesOf(sheet, workers[0]))]);
+    return;
+  }
+  const heading = sheet.t("print.overview");
+  yield* sheet.print([...opening, ...sheet.section(heading, overview(sheet, workers))], heading);
+  for (const worker of workers) yield* sheet.print(await timesOf(sheet, worker), worker.name);
 }
 
 /** Yields the PDF of a filter's time entries. It refuses too many before its first byte. */
@@ -78,5 +80,6 @@ export async function* timesheetPdf(batches, { firm, language, filter }) {
     [t("common.field.project"), filter.projectId && reports.at(-1)?.projectName],
     [t("common.field.status"), filter.status && t(`common.status.${filter.status}`)],
   ];
-  yield* sheet.print(facts, await contentOf(sheet, byWorker(reports, language), reports));
+  yield* printWorkers(sheet, sheet.opening(facts), byWorker(reports, language));
+  yield* sheet.paper.end();
 }

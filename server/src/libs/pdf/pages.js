@@ -6,8 +6,6 @@ import { PAGE } from "./look.js";
 
 export const gap = (height) => ({ height });
 
-export const PAGE_BREAK = { height: 0, staysWithNext: true };
-
 export const keptWithNext = (blocks) => blocks.map((block) => ({ ...block, staysWithNext: true }));
 
 function* unbreakableRuns(blocks) {
@@ -26,7 +24,7 @@ export function paginate(blocks) {
   const pages = [];
   let room = 0;
   for (const run of unbreakableRuns(blocks)) {
-    if (run[0] === PAGE_BREAK || heightOf(run) > room) {
+    if (heightOf(run) > room) {
       const head = run[0].head ?? [];
       pages.push([...head]);
       room = PAGE.bottom - PAGE.top - heightOf(head);

@@ -20,6 +20,7 @@ export function createPaper({ title, author, language }) {
   let hasUnprintable = false;
 
   return {
+    /** Whether a text that waits to be printed has a character that the font lacks. */
     hasUnprintable: () => hasUnprintable,
 
     /** The lines, each `{ text, style }`, that a text takes in a column. */
@@ -45,8 +46,8 @@ export function createPaper({ title, author, language }) {
     drawImage: (jpeg, x, y, width, height) => doc.image(jpeg, x, y, { width, height }),
 
     /**
-     * Yields the file's bytes. `footer(page, pages)` gives the blocks under each page. Other
-     * requests get their turn between two pages.
+     * Adds pages, and yields the bytes that are ready. `footer(page, pages)` gives the blocks under
+     * each. Other requests get their turn between two pages.
      */
     async *print(blocks, footer) {
       const pages = paginate(blocks);
@@ -57,6 +58,11 @@ export function createPaper({ title, author, language }) {
         while (doc.readableLength > 0) yield doc.read();
         await setImmediate();
       }
+      hasUnprintable = false;
+    },
+
+    /** Yields the rest of the file. */
+    async *end() {
       doc.end();
       yield* doc;
     },
