@@ -9,7 +9,10 @@ import { createApi } from "./api.js";
 export async function openWorkspace(services, account, { onUser, onEnded, onContact }) {
   const { isDemo = false } = account;
   const store = await openStore(services, account.workspace, { isLocalOnly: isDemo });
-  const api = isDemo ? null : createApi(services, account, { onUser, onEnded });
+  // A former admin's device keeps nothing of the office's pages.
+  const noteUser = (user) =>
+    Promise.allSettled([onUser(user), user.role !== "admin" && store.officePages.clear()]);
+  const api = isDemo ? null : createApi(services, account, { onUser: noteUser, onEnded });
   const sync = api && createSyncEngine({ ...services, store, api, onContact });
   const media = createMedia({ ...services, store, api });
   const voice = createVoice({ ...services, store, media, workspace: account.workspace });
