@@ -4,9 +4,14 @@ import { LIMITS } from "@oranota/domain";
 import { button, field, see, signIn, siteForTests } from "../support/browser.js";
 import { createFirm } from "../support/firm.js";
 import { dialog, goBack, newReport } from "./actions.js";
+import { microphoneArgs, note, openRecorder, speakUntil, WITH_MICROPHONE } from "./voiceActions.js";
 
 const site = siteForTests({
-  args: ["--host-resolver-rules=MAP oranota.test 127.0.0.1", "--no-proxy-server"],
+  args: [
+    "--host-resolver-rules=MAP oranota.test 127.0.0.1",
+    "--no-proxy-server",
+    ...microphoneArgs(),
+  ],
 });
 
 test("Welcome shows within 1.3 MB, never in another language, and with a quiet console", async (t) => {
@@ -43,9 +48,9 @@ test("Welcome shows within 1.3 MB, never in another language, and with a quiet c
   await button(second, "Hier verwenden").waitFor();
 });
 
-test("a second tab takes over with what was typed in the first, an invitation's too", async (t) => {
+test("a second tab takes over with the first one's typing and recording, but not from a form", async (t) => {
   const { worker, admin } = await createFirm(site.server);
-  const first = await site.open(t);
+  const first = await site.open(t, WITH_MICROPHONE);
   await signIn(first, worker);
   const id = await newReport(first);
   const second = await first.context().newPage();
@@ -53,13 +58,21 @@ test("a second tab takes over with what was typed in the first, an invitation's 
   await button(second, "Use here").waitFor();
 
   await field(first, "Work done").pressSequentially("Changed the pump");
+  await openRecorder(first);
+  await speakUntil(first, 2);
   await button(second, "Use here").click();
   assert.equal(await field(second, "Work done").inputValue(), "Changed the pump");
+  await note(second).waitFor();
   await button(first, "Use here").waitFor();
   assert.equal(first.url(), second.url());
 
+  await second.goto("/app/projects/new");
+  await field(second, "Project name").fill("Sports hall");
   const newcomer = { email: `new-${worker.email}`, displayName: "Mia Neu", role: "worker" };
   await first.goto((await admin.must("POST", "/users", newcomer)).invitationUrl);
+  await button(first, "Use here").click();
+  await see(first, "The other tab has input that is not saved yet");
+  await field(second, "Project name").clear();
   await button(first, "Use here").click();
   await field(first, "New password").fill(worker.password);
   await button(first, "Save and sign in").click();

@@ -35,27 +35,33 @@ navigator.serviceWorker?.addEventListener("controllerchange", () => {
   reload();
 });
 
+// A form with unsaved text says so by objecting to this event.
+const mayLeave = () => window.dispatchEvent(new Event("beforeunload", { cancelable: true }));
+
+const noteTurn = (isHeld) => (turn = isHeld ? "own" : "otherTab");
+
 export default {
   reload,
 
   /** Gives "own", "otherTab" or "insecure". `giveWay` is called when another tab asks for its turn. */
   async claim(giveWay) {
     if (!window.isSecureContext) return "insecure";
-    otherTabs.onmessage = () => {
-      if (turn !== "own") return;
+    otherTabs.addEventListener("message", ({ data }) => {
+      if (turn !== "own" || data !== "request") return;
+      if (!mayLeave()) return otherTabs.postMessage("refusal");
       standBack();
       giveWay();
-    };
-    turn = (await holdIfFree()) ? "own" : "otherTab";
-    return turn;
+    });
+    return noteTurn(await holdIfFree());
   },
 
-  /** Resolves once the other tab has given way or is closed. */
+  /** Gives "own" once the other tab has given way or is closed, and "otherTab" if it refuses. */
   async takeOver() {
     turn = null;
-    const holding = hold({});
-    otherTabs.postMessage("give way");
-    await holding;
-    turn = "own";
+    const refusal = new AbortController();
+    otherTabs.onmessage = ({ data }) => data === "refusal" && refusal.abort();
+    const holding = hold({ signal: refusal.signal });
+    otherTabs.postMessage("request");
+    return noteTurn(await holding);
   },
 };

@@ -30,18 +30,13 @@ const Gate = ({ children }) => {
   useEffect(() => void shell.setSplash(isLoading), [shell, isLoading]);
   if (isLoading) return null;
 
-  if (turn === "insecure")
-    return <Obstacle icon="lock-open-outline" text={t("browser.insecure")} />;
-
-  if (turn === "blocked") return <Obstacle icon="ban-outline" text={t("browser.blocked")} />;
+  if (turn === "insecure" || turn === "blocked")
+    return <Obstacle icon="lock-open-outline" text={t(`browser.${turn}`)} />;
 
   if (turn !== "own") {
     const isBusy = turn === "takingOver";
     return (
-      <Obstacle
-        icon="browsers-outline"
-        text={isBusy ? t("browser.takingOver") : t("browser.otherTab")}
-      >
+      <Obstacle icon="browsers-outline" text={t(`browser.${turn}`)}>
         <Button look="main" label={t("browser.useHere")} isBusy={isBusy} onPress={takeOver} />
       </Obstacle>
     );

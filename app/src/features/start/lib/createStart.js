@@ -2,7 +2,7 @@ import { createObservable } from "@oranota/client";
 
 /** Starts the session when it is this tab's turn, and ends it in good order before a page goes. */
 export default function createStart({ session, services: { tab, offlineCopy } }) {
-  // `turn` is what `tab.claim` gives, "blocked", "takingOver", or null while a page comes or goes.
+  // `turn` is "own", null while a page comes or goes, or else the name of what is in the way.
   const state = createObservable({ turn: null, hasUpdate: false });
 
   async function enter(turn) {
@@ -30,8 +30,7 @@ export default function createStart({ session, services: { tab, offlineCopy } })
 
     async takeOver() {
       state.set({ turn: "takingOver" });
-      await tab.takeOver();
-      await enter("own");
+      await enter((await tab.takeOver()) === "own" ? "own" : "refused");
     },
 
     update: () => reloadAfter(offlineCopy.switchOver),
