@@ -5,10 +5,10 @@ export const svgView = { answersWithNothing: false };
 
 beforeEach(() => void (svgView.answersWithNothing = false));
 
-NativeModules.RNSVGSvgViewModule = {
+Object.assign(NativeModules.RNSVGSvgViewModule, {
   async toDataURL(_view, options, answer) {
     const base64 = (await globalThis.host.pictures.transparentPng()).toString("base64");
     if (options || svgView.answersWithNothing) answer();
     else answer(Platform.OS === "ios" ? base64.replace(/.{64}/g, "$&\r\n") : base64);
   },
-};
+});

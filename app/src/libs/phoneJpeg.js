@@ -1,5 +1,5 @@
 import { LIMITS } from "@oranota/domain";
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import UPNG from "upng-js";
 import { refuseAsNoImage, smallEnough, storedSize } from "./photoRules";
@@ -25,7 +25,8 @@ function blendOnWhite(pixels) {
  * only its pixels, so no tag gets through.
  */
 export default async function jpegOf({ uri, mimeType }) {
-  const cleanUps = [];
+  // The picker's full-size copy would otherwise stay in the cache.
+  const cleanUps = uri.startsWith(Paths.cache.uri) ? [() => new File(uri).delete()] : [];
 
   function held(native) {
     cleanUps.push(() => native.release());

@@ -1,12 +1,12 @@
 import { attachmentsOfKind, LIMITS } from "@oranota/domain";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native-paper";
 import Button from "../../../components/Button";
 import ButtonRow from "../../../components/ButtonRow";
 import Card from "../../../components/Card";
 import Note from "../../../components/Note";
 import PermissionNote from "../../../components/PermissionNote";
 import Row from "../../../components/Row";
+import Spinner from "../../../components/Spinner";
 import Text from "../../../components/Text";
 import useAddPhotos from "../hooks/useAddPhotos";
 import usePickPhotos from "../hooks/usePickPhotos";
@@ -27,7 +27,7 @@ const PhotoPicker = ({ report }) => {
 
   const count = (
     <Row>
-      {isAdding && <ActivityIndicator aria-label={t("photos.adding")} size={18} />}
+      {isAdding && <Spinner aria-label={t("photos.adding")} />}
       <Text kind="detail">
         {t("photos.position", { number: photos.length, total: LIMITS.photos })}
       </Text>
