@@ -22,22 +22,20 @@ const Background = ({ style }) => <View style={[style, styles.background]} />;
 const Sheet = ({ title, isTall = false, onClose, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const content = (
-    <>
-      <View style={styles.head}>
-        <Text kind="title" role="heading" aria-level={2} style={styles.title}>
-          {title}
-        </Text>
-        <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-      </View>
-      {children}
-    </>
+  const head = (
+    <View style={styles.head}>
+      <Text kind="title" role="heading" aria-level={2} style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+    </View>
   );
 
   if (useIsWide())
     return (
       <Dialog label={title} isTall={isTall} onClose={onClose}>
-        {content}
+        {head}
+        {children}
       </Dialog>
     );
   return (
@@ -46,6 +44,7 @@ const Sheet = ({ title, isTall = false, onClose, children }) => {
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
+        style={styles.sheet}
         animationConfigs={SLIDE}
         backgroundComponent={Background}
         handleComponent={null}
@@ -55,9 +54,10 @@ const Sheet = ({ title, isTall = false, onClose, children }) => {
         snapPoints={isTall ? FULL_HEIGHT : undefined}
         topInset={insets.top + space.xxl}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+          <View style={[styles.background, styles.top]}>{head}</View>
           <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
-            {content}
+            {children}
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
@@ -69,12 +69,14 @@ const Sheet = ({ title, isTall = false, onClose, children }) => {
 export default Sheet;
 
 const styles = StyleSheet.create({
-  background: {
+  sheet: {
+    overflow: "hidden",
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.card,
   },
-  content: { gap: space.md, padding: space.lg },
+  background: { backgroundColor: colors.card },
+  top: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },
   head: { flexDirection: "row", alignItems: "center", marginRight: -space.sm },
   title: { flex: 1 },
 });
