@@ -102,31 +102,41 @@ export function createFinisher({ store, workspace, microphone }) {
     return reports.create({ projectId, type, ...(date && { date }) });
   }
 
+  /** Gives the `ending` as it was told, or "moved" if the report could not take the notes. */
+  async function attachAll({ reportId }, notes, ending) {
+    // A phone's recorder stops at the limit by itself, which looks like an interruption.
+    if (ending === "interrupted" && secondsOf(notes) > LIMITS.voiceSeconds - 1) ending = "limit";
+    for (const note of notes) {
+      await attach(reportId, note, note === notes[0] && NOTICES[ending]).catch(async (error) => {
+        if (!TAKES_NO_NOTE.includes(error.code)) throw error;
+        reportId = await draftLike(reportId);
+        ending = "moved";
+        await attach(reportId, note, NOTICES.moved);
+      });
+    }
+    return ending;
+  }
+
+  /** Forgets segments that gave no note, and tells whether there should have been sound in them. */
+  async function dropEmpty({ reportId }, segments, ending) {
+    if (segments.length === 0) return false;
+    const isLoss =
+      ending === "storageFull" || segments.some(({ seconds }) => seconds >= WRITTEN_AFTER_SECONDS);
+    await db.write(async (tx) => {
+      await forgetSegments(tx, segments);
+      if (isLoss) await addNotice(tx, NOTICES.lost, reportId);
+    });
+    return isLoss;
+  }
+
   /** Gives what became of the take: its `ending`, unless there is something more important to say. */
   async function finish(take, ending) {
     const segments = await collect(take);
     for (const segment of segments) segment.bytes = joinBytes(await takes.readParts(segment));
     const notes = await notesFrom(segments.filter(({ bytes }) => holdsSound(bytes)));
-
     const unused = segments.filter((each) => !notes.some((note) => note.segments.includes(each)));
-    const isLoss = unused.some(({ seconds }) => seconds >= WRITTEN_AFTER_SECONDS);
-    if (unused.length > 0) {
-      await db.write(async (tx) => {
-        await forgetSegments(tx, unused);
-        if (isLoss) await addNotice(tx, NOTICES.lost, take.reportId);
-      });
-    }
-
-    let { reportId } = take;
-    let outcome = notes.length > 0 ? ending : "tooShort";
-    for (const note of notes) {
-      await attach(reportId, note, note === notes[0] && NOTICES[ending]).catch(async (error) => {
-        if (!TAKES_NO_NOTE.includes(error.code)) throw error;
-        reportId = await draftLike(reportId);
-        outcome = "moved";
-        await attach(reportId, note, NOTICES.moved);
-      });
-    }
+    const isLoss = await dropEmpty(take, unused, ending);
+    const outcome = notes.length > 0 ? await attachAll(take, notes, ending) : "tooShort";
     await Promise.allSettled([takes.removeParts(segments)]);
     return isLoss ? "lost" : outcome;
   }

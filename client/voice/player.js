@@ -46,6 +46,7 @@ export function createPlayer({ store, media, recorder, speaker }) {
       play(next, rest);
     }
 
+    if (state.get().positions[note.id] >= note.durationSec) moveTo(note, 0);
     state.set({ noteId: note.id, fetched: note.localPath ? null : 0, failure: null });
     try {
       const onProgress = ifCurrent((fetched) => state.set({ fetched }));

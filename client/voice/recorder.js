@@ -64,9 +64,7 @@ export function createRecorder({
 
   function tick() {
     const { isRecording, isStorageFull } = measure();
-    const secondsLeft = LIMITS.voiceSeconds - meter.get().seconds;
-    // A phone's recorder stops at the limit by itself.
-    if (secondsLeft <= (isRecording ? 0 : 1)) return stop("limit");
+    if (meter.get().seconds >= LIMITS.voiceSeconds) return stop("limit");
     if (isStorageFull) return stop("storageFull");
     if (!isRecording || isInBackground) return stop("interrupted");
     // Only the waveform of a recovered note depends on this.

@@ -1,17 +1,19 @@
 // expo-audio's recorder for browsers holds everything in memory until it stops. This one stores each
 // second as it comes.
-import { createQueue, partPath } from "@oranota/client";
+import { createQueue, partPath, VOICE_FORMAT } from "@oranota/client";
 import { Refusal } from "@oranota/domain";
 import crypto from "./crypto";
 import files from "./files";
 
 const PART_MS = 1000;
-// Twice a note's rate, as this is encoded once more.
-const BIT_RATE = 64_000;
+
+// Twice a note's rate, as it is encoded once more.
+const OPUS = { mimeType: "audio/webm", audioBitsPerSecond: 2 * VOICE_FORMAT.bitRate };
+const AAC = { mimeType: "audio/mp4", audioBitsPerSecond: VOICE_FORMAT.bitRate };
 
 // As on a phone, nothing is filtered out: the noise of a pump may be what the note is about.
 const SOUND = {
-  channelCount: 1,
+  channelCount: VOICE_FORMAT.numberOfChannels,
   echoCancellation: false,
   noiseSuppression: false,
   autoGainControl: true,
@@ -26,9 +28,9 @@ const REFUSALS = {
 const loadConverter = () => import("./aacEncoder");
 
 /** Opus needs a decoder to become AAC. A Safari without one records AAC itself. */
-const bestType = () =>
-  (window.AudioDecoder ? ["audio/webm", "audio/mp4"] : ["audio/mp4", "audio/webm"]).find((type) =>
-    MediaRecorder.isTypeSupported(type),
+const bestFormat = () =>
+  (window.AudioDecoder ? [OPUS, AAC] : [AAC, OPUS]).find(({ mimeType }) =>
+    MediaRecorder.isTypeSupported(mimeType),
   );
 
 function createMeter(stream) {
@@ -48,7 +50,6 @@ function createMeter(stream) {
 
 function createInput(stream, folder) {
   const name = `recording-${crypto.uuid()}`;
-  const [track] = stream.getAudioTracks();
   const inTurn = createQueue();
   // What follows a gap cannot be played, so a part that cannot be stored holds up the later ones.
   const unstored = [];
@@ -72,10 +73,7 @@ function createInput(stream, folder) {
     prepare: async () => name,
 
     record() {
-      const recorder = new MediaRecorder(stream, {
-        mimeType: bestType(),
-        audioBitsPerSecond: BIT_RATE,
-      });
+      const recorder = new MediaRecorder(stream, bestFormat());
       recorder.ondataavailable = ({ data }) => {
         unstored.push(data);
         inTurn(store);
@@ -88,8 +86,7 @@ function createInput(stream, folder) {
     },
 
     poll: () => ({
-      // A phone's browser mutes the track for a call.
-      isRecording: running.recorder.state === "recording" && !track.muted,
+      isRecording: running.recorder.state === "recording",
       seconds: (performance.now() - running.since) / 1000,
       decibels: running.meter.decibels(),
       isStorageFull,
@@ -97,7 +94,7 @@ function createInput(stream, folder) {
 
     async stop() {
       running?.recorder.stop();
-      track.stop();
+      stream.getTracks().forEach((track) => track.stop());
       running?.meter.close();
       await running?.stopped;
       await inTurn(store);

@@ -181,7 +181,7 @@ test("taps, interruptions and kills in any order lose no sound and leave nothing
 
   await fc.assert(fc.asyncProperty(fc.array(step, { maxLength: 30, size: "max" }), run), {
     seed: 4,
-    numRuns: Number(process.env.RUNS ?? 25),
+    numRuns: Number(process.env.VOICE_RUNS ?? 45),
     endOnFailure: true,
   });
   expect(microphone.frames.length / FRAMES_PER_SECOND).toBeGreaterThan(50);

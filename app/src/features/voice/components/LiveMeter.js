@@ -13,6 +13,7 @@ import Bars from "./Bars";
 const COUNTDOWN_SECONDS = 30;
 
 const BADGES = {
+  starting: { textKey: "voice.starting", tone: "waiting" },
   recording: { textKey: "voice.recording", icon: "ellipse", tone: "failed" },
   paused: { textKey: "voice.paused", icon: "pause", tone: "waiting" },
 };
