@@ -52,7 +52,7 @@ test("the demo calls no server, survives a restart, and takes only its own data 
   await fillIn(page, { "Work done": realText });
   await attachPhotos(page, [await photoFile()]);
   await goBack(page);
-  assert.match(await signOut(page), /Not completely at the office yet: 1 report\./);
+  assert.match(await signOut(page), /Not completely at the office yet:\n1 report\n/);
 
   await button(page, "Try demo").click();
   await see(page, "No reports yet");

@@ -50,13 +50,22 @@ test("Acceptance check 10: E-mail send", async (t) => {
   assert.match(await pdfText(mail.attachments[0].content), /Replaced the mixing valve/);
 });
 
-test("Retry goes to the refused address alone, which can be corrected first", async (t) => {
+test("Retry sends nobody a mail twice, and a refused address can be corrected first", async (t) => {
   smtp.refusals.set("tpyo@example.org", 550);
   const page = await compose(t);
   await field(page, "Recipients").fill("right@example.org tpyo@example.org");
   await field(page, "Message (optional)").fill("Your copy");
+  const ids = [];
+  const error = { code: "MAIL_LIMIT_REACHED", message: "" };
+  await page.route("**/emails", (route) => {
+    ids.push(route.request().postDataJSON().id);
+    return ids.length === 1 ? route.fulfill({ status: 422, json: { error } }) : route.continue();
+  });
   await button(page, "Send").click();
+  await see(page, "a new e-mail could arrive twice");
+  await button(page, "Retry").click();
   await hear(page, "Not sent to: tpyo@example.org");
+  assert.equal(ids[1], ids[0]);
 
   await button(page, "Retry").click();
   assert.equal(await field(page, "Recipients").inputValue(), "tpyo@example.org");

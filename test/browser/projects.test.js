@@ -58,6 +58,11 @@ test("Acceptance check 9: Location denied", async (t) => {
   const { address, lat, lng } = await save(page);
   assert.deepEqual([address, lat, lng], ["Mühlweg 3, Fulda", null, null]);
   await goBack(page);
+  await button(page, "New project here").click();
+  await field(page, "Project name").fill("A slip");
+  await page.goBack();
+  await button(page, "Discard").click();
+  await page.waitForURL("/app/projects");
   await see(card(page, "Barn door"), "Mühlweg 3, Fulda");
 });
 

@@ -16,7 +16,7 @@ const useOpenDocument = (document) => {
 
   const { fileName: name, mimeType } = document;
   const handOver = async (path) => sharing.share({ bytes: await files.read(path), name, mimeType });
-  // Passed here, it is skipped once the screen is left: no share sheet opens over another screen.
+  // Passed here, it is skipped if the user has closed the screen during a long download.
   const open = () => mutate(undefined, { onSuccess: (path) => handOver(path).catch(showError) });
   return { open, isPending, share };
 };

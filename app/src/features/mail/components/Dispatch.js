@@ -17,7 +17,7 @@ const LOOKS = {
 const Dispatch = ({ mail, onRetry }) => {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { state, recipients, refusedRecipients, errorCode, createdAt } = mail;
+  const { state, item, recipients, refusedRecipients, errorCode, createdAt } = mail;
   return (
     <View style={styles.dispatch}>
       <Row isSpread>
@@ -33,6 +33,7 @@ const Dispatch = ({ mail, onRetry }) => {
               {t("mail.notSentTo", { addresses: refusedRecipients.join(", ") })}
             </Text>
           )}
+          {item ? <Text kind="label">{t("mail.retryNotAnew")}</Text> : null}
         </Note>
       )}
       {onRetry && <Button icon="refresh" label={t("common.retry")} onPress={onRetry} />}
