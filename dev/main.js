@@ -18,20 +18,19 @@ const LOGINS = [
 
 await run(async (atEnd) => {
   const databaseUrl = process.env.DATABASE_URL || "postgres://localhost/oranota_dev";
-  await prepareDatabase(databaseUrl);
-  const inbox = await startMailInbox();
-  atEnd(inbox.stop);
-
   const port = await choosePort();
   const settings = readSettings({
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: `http://localhost:${port}`,
-    SMTP_URL: inbox.smtpUrl,
     // The database outlasts this checkout and may serve others, so its files must too.
     MEDIA_DIR: process.env.MEDIA_DIR || path.join(homedir(), ".oranota", databaseName(databaseUrl)),
   });
+  await prepareDatabase(databaseUrl);
   const hasSampleFirm = await provideSampleFirm(settings);
-  const api = await createServer(settings, { logger: { level: "warn" } });
+
+  const { smtpUrl, ...inbox } = await startMailInbox();
+  atEnd(inbox.stop);
+  const api = await createServer({ ...settings, smtpUrl }, { logger: { level: "warn" } });
   const notes = [["Mail", inbox.url], ...(hasSampleFirm ? LOGINS : [])];
   await serveWithExpo({ api, port, notes }, atEnd);
 });

@@ -59,7 +59,11 @@ export function sendRefusal(error, request, reply) {
   // A caller that hung up in mid-request is everyday life on a building site.
   if (status >= 500 && !request.raw.socket?.destroyed) request.log.error(error);
   const details = error instanceof Refusal ? error.details : undefined;
-  return reply.code(status).type("application/json").send(bodyOf(code, details));
+  return reply
+    .code(status)
+    .headers(error.headers ?? {})
+    .type("application/json")
+    .send(bodyOf(code, details));
 }
 
 /** Checks requests against their routes' zod schemas, and answers every error in the one shape. */

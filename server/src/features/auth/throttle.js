@@ -35,10 +35,13 @@ export async function createThrottle(app) {
   const wrongLinks = [app.createRateLimit({ max: WRONG_LINKS })];
 
   return {
-    /** Counts first and gives back on success, so that guesses made all at once count too. */
+    /** Counts first and gives back unless refused, so that guesses made all at once count too. */
     passwords: (handler) => async (request, reply) => {
       await spend(wrongPasswords, request, reply);
-      const answer = await handler(request, reply);
+      const answer = await handler(request, reply).catch(async (error) => {
+        if (!(error instanceof Refusal)) await refund(wrongPasswords, request);
+        throw error;
+      });
       await refund(wrongPasswords, request);
       return answer;
     },

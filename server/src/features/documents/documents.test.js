@@ -62,6 +62,16 @@ test("an id that is used again, here or in another firm, leaves the first bytes 
   assert.equal(String(await worker.must("GET", `/documents/${id}`)), "first");
 });
 
+test("a part of a document can be fetched, and one past its end is refused with the size", async () => {
+  const { path } = await newProject();
+  const { documents } = await admin.must("POST", path, documentForm({ content: "0123456789" }));
+  const part = (range) => worker.call("GET", documents[0].fileUrl, undefined, { range });
+  assert.equal(String((await part("bytes=7-")).body), "789");
+  const beyond = await part("bytes=10-");
+  assert.equal(await refusalOf(beyond), "RANGE_INVALID");
+  assert.equal(beyond.headers.get("content-range"), "bytes */10");
+});
+
 test("25 MB are taken whole; one byte more, or none at all, leaves nothing behind", async () => {
   const { project, path } = await newProject();
   const id = randomUUID();
