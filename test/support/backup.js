@@ -1,6 +1,6 @@
 import fs from "node:fs";
+import path from "node:path";
 import { rows, transaction } from "@oranota/server/src/libs/database.js";
-import { scratchFolder } from "./folders.js";
 
 /** Copies every table, and gives the function that puts the database back to that state. */
 export async function backUpDatabase(pool) {
@@ -29,10 +29,17 @@ export async function backUpDatabase(pool) {
 
 /** The same for a folder. */
 export function backUpFolder(folder) {
-  const copy = scratchFolder();
-  fs.cpSync(folder, copy, { recursive: true });
+  const copies = fs
+    .readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name))
+    .map((file) => [file, fs.readFileSync(file)]);
   return () => {
     fs.rmSync(folder, { recursive: true });
-    fs.cpSync(copy, folder, { recursive: true });
+    fs.mkdirSync(folder);
+    for (const [file, bytes] of copies) {
+      fs.mkdirSync(path.dirname(file), { recursive: true });
+      fs.writeFileSync(file, bytes);
+    }
   };
 }
