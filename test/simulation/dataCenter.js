@@ -110,7 +110,7 @@ export async function openDataCenter() {
 
     /** What the tables and the disk hold, read without the server's help. */
     async contents() {
-      const { rows } = await pool.query({ name: "contents", text: CONTENTS, values: [WORKER.id] });
+      const { rows } = await pool.query(CONTENTS, [WORKER.id]);
       const reports = rows[0].reports.map(({ content, uploaded, ...row }) => ({
         ...row,
         ...content,

@@ -88,6 +88,7 @@ export function createDevice(world, name, { usesCookie }) {
     wasWiped: false,
     hearing: null,
     heardAt: 0,
+    projectsHeardAt: 0,
     /** The worker's action that has yet to end. */
     deed: null,
 

@@ -159,8 +159,10 @@ export const createAdapter = (world, device, isAlive) => (config) =>
       if (outcome === "reset") return reject(new Error("Connection reset"));
       const { statusCode: status, headers, rawPayload, cookies = [] } = outcome;
       for (const { name, value } of cookies) device.cookies = { ...device.cookies, [name]: value };
-      if (servedAt && request.url === "/reports" && JSON.parse(rawPayload).hasMore === false)
-        device.hearing = servedAt;
+      const endsPullOf = (url) =>
+        servedAt && request.url === url && JSON.parse(rawPayload).hasMore === false;
+      if (endsPullOf("/reports")) device.hearing = servedAt;
+      if (endsPullOf("/projects")) device.projectsHeardAt = servedAt;
       const data = config.responseType === "arraybuffer" ? rawPayload : rawPayload.toString();
       resolve({ status, headers, data, config });
     }

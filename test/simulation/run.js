@@ -43,7 +43,7 @@ async function comeToRest(world) {
   const deadline = scheduler.elapsed() + REST_WITHIN_MS;
   const start = scheduler.tick();
   const isIdle = (device) =>
-    device.heardAt >= Math.max(start, record.changedAt) &&
+    Math.min(device.heardAt, device.projectsHeardAt) >= Math.max(start, record.changedAt) &&
     device.workspace()?.sync.state.get().isBusy === false &&
     !device.deed;
 

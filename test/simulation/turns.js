@@ -6,14 +6,7 @@ import { createQueue } from "@oranota/client";
 /** Gives the `pool` and `media` to build the server from, and `take`, which runs a request on them. */
 export function createTurns(realPool, realMedia) {
   const stalled = new Set();
-  const names = new Map();
   let turn = null;
-
-  // PostgreSQL plans a named statement once, which halves its share of a run.
-  function named(text, values) {
-    if (!names.has(text)) names.set(text, `s${names.size}`);
-    return { name: names.get(text), text, values };
-  }
 
   const proceed = (own, action) =>
     new Promise((handBack) => {
@@ -49,7 +42,7 @@ export function createTurns(realPool, realMedia) {
       query: (text, values) =>
         text === "ROLLBACK"
           ? own.steps(() => client.query(text))
-          : step(own, () => client.query(named(text, values))),
+          : step(own, () => client.query(text, values)),
       release() {
         client.release();
         Object.assign(own, { client: null, hasWritten: true });
@@ -84,7 +77,7 @@ export function createTurns(realPool, realMedia) {
 
   return {
     pool: {
-      query: (text, values) => step(turn, () => realPool.query(named(text, values))),
+      query: (text, values) => step(turn, () => realPool.query(text, values)),
       connect: (own = turn) =>
         new Promise((resolve) => {
           own.transactions(
