@@ -49,11 +49,8 @@ const dialectOf = (language) => ({
   record_delimiter: "windows",
   quoted_match: /[\r\n]/,
   escape_formulas: true,
-  cast: {
-    // Spaces would hide a formula's first sign from the check.
-    string: (text) => text.trim(),
-    number: (number) => ({ value: String(number), escape_formulas: false }),
-  },
+  // Spaces would hide a formula's first sign from the check.
+  cast: { string: (text) => text.trim() },
 });
 
 const csvOf = (columnsOf, linesOf) =>

@@ -17,7 +17,7 @@ import { createTimesTable } from "./timesTable.js";
 
 const HALVES = across([{}, {}]);
 const PHOTO_HEIGHT = 300;
-const SIGNATURE_HEIGHT = 72;
+const SIGNATURE_HEIGHT = 100;
 const LACK_HEIGHT = 56;
 
 const filled = (rows) => rows.filter((line) => !isBlankRow(line));
