@@ -11,6 +11,7 @@ import {
   submitReport,
   submittedBody,
 } from "../support/samples.js";
+import { openTab } from "./accountActions.js";
 import { dialog } from "./actions.js";
 import { csvCells, download, filterBy, goTo, listed, openOffice } from "./officeActions.js";
 
@@ -142,7 +143,7 @@ test("without the server the office sees its last answers with their age, and ch
   await see(page, "Pump replaced");
   const address = page.url();
   // This is read from the database, and so after the answers were written to it.
-  await goTo(page, "Reports");
+  await openTab(page, "Reports");
   await see(page, "No reports yet");
 
   await page.route("**", (route) =>

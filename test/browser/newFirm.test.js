@@ -7,6 +7,7 @@ import { promisify } from "node:util";
 import { button, DESK, field, see, siteForTests } from "../support/browser.js";
 import { pdfText } from "../support/pdf.js";
 import { startSmtp } from "../support/smtp.js";
+import { openTab } from "./accountActions.js";
 import { dialog, fillEntry, goBack, newReport, pickFiles, seeStatus, sign } from "./actions.js";
 import { csvCells, download, goTo, invite, listed, sendForm } from "./officeActions.js";
 
@@ -60,12 +61,12 @@ test("a new firm gets from create-org to its first export inside the product", a
 
   const phone = await site.open(t);
   await followInvitation(phone, (await smtp.mailTo("jan@example.org")).text);
-  await goTo(phone, "Projects");
+  await openTab(phone, "Projects");
   await listed(phone, "Roof repair").click();
   await see(phone, "Eva Linden");
   assert.deepEqual(await download(phone, "Łódź plan"), { name: plan.name, bytes: plan.buffer });
   await goBack(phone);
-  await goTo(phone, "Reports");
+  await openTab(phone, "Reports");
   await newReport(phone, { project: "Roof repair" });
   await fillEntry(phone);
   await sign(phone, { answer: "Submit" });

@@ -7,6 +7,7 @@ import { button, field, see, siteForTests } from "../support/browser.js";
 import { createFirm } from "../support/firm.js";
 import { scratchFolder } from "../support/folders.js";
 import { submitReport } from "../support/samples.js";
+import { openTab } from "./accountActions.js";
 import { dialog, pickFiles } from "./actions.js";
 import { goTo, invite, listed, openOffice, sendForm } from "./officeActions.js";
 
@@ -87,7 +88,7 @@ test("a project whose answer is lost keeps what was typed, and is created once",
     ["Heating plant", "Roof"],
   );
   assert.equal(projects[1].customerName, "Linden School");
-  await goTo(page.getByRole("tablist", { name: "On site" }), "Projects");
+  await openTab(page.getByRole("tablist", { name: "On site" }), "Projects");
   await button(page, "New project here").waitFor();
   await listed(page, "Roof").waitFor();
 });

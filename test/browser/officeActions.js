@@ -1,6 +1,7 @@
 // What the office does, on a page in English.
 import { buffer } from "node:stream/consumers";
 import { button, DESK, signIn } from "../support/browser.js";
+import { openTab } from "./accountActions.js";
 import { dialog, fillIn } from "./actions.js";
 
 export async function openOffice(t, site, admin, options) {
@@ -9,7 +10,8 @@ export async function openOffice(t, site, admin, options) {
   return page;
 }
 
-export const goTo = (page, name) => page.getByRole("tab", { name, exact: true }).first().click();
+/** The office's tabs come first. The field has a "Projects" too. */
+export const goTo = (page, name) => openTab(page.getByRole("tablist").first(), name);
 
 /** A row of a list, by a part of its text. */
 export const listed = (page, name) =>

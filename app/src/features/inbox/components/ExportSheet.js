@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 import { colors } from "../../../assets/theme";
 import Chips from "../../../components/Chips";
 import Icon from "../../../components/Icon";
 import ListRow from "../../../components/ListRow";
 import Note from "../../../components/Note";
 import Sheet from "../../../components/Sheet";
+import Spinner from "../../../components/Spinner";
 import Text from "../../../components/Text";
 import useFormats from "../../../hooks/useFormats";
 import useExport from "../hooks/useExport";
@@ -59,7 +59,7 @@ const ExportSheet = ({ filter, onClose }) => {
           disabled={exporting.isPending}
           after={
             exporting.isPending && exporting.variables === kind ? (
-              <ActivityIndicator aria-label={t("common.loading")} size={22} />
+              <Spinner aria-label={t("common.loading")} />
             ) : (
               <Icon name="download-outline" color={colors.muted} />
             )

@@ -8,12 +8,12 @@ import useFormats from "../../../hooks/useFormats";
 import FileMarks from "./FileMarks";
 import ReviewBadge from "./ReviewBadge";
 
-const ALL_COLUMNS_FROM = 1150;
+const ROOMY_FROM = 1150;
 
 const InboxRows = ({ reports, openId, onOpen }) => {
   const { t } = useTranslation();
   const formats = useFormats();
-  const hasRoom = useWindowDimensions().width >= ALL_COLUMNS_FROM && !openId;
+  const isRoomy = useWindowDimensions().width >= ROOMY_FROM;
 
   const hours = (report) => <Text kind="strong">{formats.duration(report.totalMinutes)}</Text>;
   const project = (report, ...facts) => (
@@ -35,6 +35,16 @@ const InboxRows = ({ reports, openId, onOpen }) => {
     <Row>
       <ReviewBadge status={report.status} />
     </Row>
+  );
+  const whole = (report) => (
+    <>
+      {summary(report)}
+      <Row>
+        {hours(report)}
+        <ReviewBadge status={report.status} />
+        <FileMarks report={report} />
+      </Row>
+    </>
   );
 
   const allColumns = [
@@ -58,7 +68,7 @@ const InboxRows = ({ reports, openId, onOpen }) => {
         </Row>
       ),
     },
-    { title: t("common.field.workingTime"), width: 120, isNumber: true, render: hours },
+    { title: t("common.field.workingTime"), width: 132, isNumber: true, render: hours },
     { title: t("common.field.status"), width: 120, render: status },
   ];
   const twoColumns = [
@@ -73,7 +83,7 @@ const InboxRows = ({ reports, openId, onOpen }) => {
     },
     {
       title: t("common.field.workingTime"),
-      width: 120,
+      width: 132,
       isNumber: true,
       render: (report) => (
         <>
@@ -83,24 +93,17 @@ const InboxRows = ({ reports, openId, onOpen }) => {
       ),
     },
   ];
+  const oneColumn = [{ title: t("inbox.report"), render: whole }];
+  const [alone, besideReport] = isRoomy ? [allColumns, twoColumns] : [twoColumns, oneColumn];
 
   return (
     <Records
       label={t("common.tabs.Reports")}
-      columns={hasRoom ? allColumns : twoColumns}
+      columns={openId ? besideReport : alone}
       rows={reports}
       openId={openId}
       onOpen={({ id }) => onOpen(id)}
-      renderCard={(report) => (
-        <>
-          {summary(report)}
-          <Row>
-            {hours(report)}
-            <ReviewBadge status={report.status} />
-            <FileMarks report={report} />
-          </Row>
-        </>
-      )}
+      renderCard={whole}
     />
   );
 };

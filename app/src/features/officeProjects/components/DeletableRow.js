@@ -2,28 +2,25 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { colors, space } from "../../../assets/theme";
 import IconButton from "../../../components/IconButton";
-import ListRow from "../../../components/ListRow";
 import useConfirm from "../../../hooks/useConfirm";
 
-const DeletableRow = ({ onDelete, ...row }) => {
+const DeletableRow = ({ name, onDelete, children }) => {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const question = {
-    title: t("officeProjects.deleteQuestion", { name: row.title }),
+    title: t("officeProjects.deleteQuestion", { name }),
     message: t("officeProjects.deleteMessage"),
     confirmLabel: t("common.delete"),
     isDestructive: true,
   };
   return (
     <View style={styles.line}>
-      <View style={styles.fill}>
-        <ListRow {...row} />
-      </View>
+      <View style={styles.fill}>{children}</View>
       <IconButton
         icon="trash-outline"
         iconSize={22}
         color={colors.muted}
-        label={`${t("common.delete")}: ${row.title}`}
+        label={`${t("common.delete")}: ${name}`}
         onPress={async () => (await confirm(question)) && onDelete()}
       />
     </View>

@@ -4,6 +4,7 @@ import { colors } from "../../../assets/theme";
 import Button from "../../../components/Button";
 import Card from "../../../components/Card";
 import Icon from "../../../components/Icon";
+import ListRow from "../../../components/ListRow";
 import useRuntime from "../../../hooks/useRuntime";
 import useRemoveContact from "../hooks/useRemoveContact";
 import ContactSheet from "./ContactSheet";
@@ -17,14 +18,14 @@ const ProjectContacts = ({ project }) => {
   return (
     <Card title={t("projects.contacts")}>
       {project.contacts.map((contact) => (
-        <DeletableRow
-          key={contact.id}
-          title={contact.name}
-          detail={[contact.role, contact.phone, contact.email].filter(Boolean).join("\n")}
-          after={<Icon name="create-outline" color={colors.muted} />}
-          onPress={() => setEdited(contact)}
-          onDelete={() => remove.mutate(contact)}
-        />
+        <DeletableRow key={contact.id} name={contact.name} onDelete={() => remove.mutate(contact)}>
+          <ListRow
+            title={contact.name}
+            detail={[contact.role, contact.phone, contact.email].filter(Boolean).join("\n")}
+            after={<Icon name="create-outline" color={colors.muted} />}
+            onPress={() => setEdited(contact)}
+          />
+        </DeletableRow>
       ))}
       <Button
         label={t("officeProjects.contacts.add")}

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button";
 import Card from "../../../components/Card";
 import Note from "../../../components/Note";
-import useFormats from "../../../hooks/useFormats";
+import ProjectDocument from "../../../components/ProjectDocument";
 import usePickDocument from "../hooks/usePickDocument";
 import useRemoveDocument from "../hooks/useRemoveDocument";
 import DeletableRow from "./DeletableRow";
@@ -10,7 +10,6 @@ import UploadSheet from "./UploadSheet";
 
 const ProjectDocuments = ({ project }) => {
   const { t } = useTranslation();
-  const formats = useFormats();
   const pick = usePickDocument(project.id);
   const remove = useRemoveDocument();
   return (
@@ -18,10 +17,11 @@ const ProjectDocuments = ({ project }) => {
       {project.documents.map((document) => (
         <DeletableRow
           key={document.id}
-          title={document.title}
-          detail={`${formats.fileSize(document.sizeBytes)} · ${formats.date(document.uploadedAt)}`}
+          name={document.title}
           onDelete={() => remove.mutate(document)}
-        />
+        >
+          <ProjectDocument document={document} />
+        </DeletableRow>
       ))}
       <Note error={pick.error} />
       <Button label={t("officeProjects.documents.add")} icon="add" onPress={() => pick.mutate()} />
