@@ -47,9 +47,7 @@ export const createProjects = ({ db, folder, crypto }) => ({
   /** A project with its contacts and its documents, each marked `isOnDevice` or not; or null. */
   get: (id) =>
     db.read(async (reader) => {
-      const row = await reader.first("SELECT data, unsent FROM projects WHERE id = ? AND visible", [
-        id,
-      ]);
+      const row = await reader.first("SELECT data FROM projects WHERE id = ? AND visible", [id]);
       if (!row) return null;
       const project = JSON.parse(row.data);
       const held = await reader.all("SELECT url FROM downloads WHERE project_id = ?", [id]);
@@ -57,7 +55,7 @@ export const createProjects = ({ db, folder, crypto }) => ({
         ...document,
         isOnDevice: held.some(({ url }) => url === document.fileUrl),
       }));
-      return { ...project, documents, isUnsent: Boolean(row.unsent) };
+      return { ...project, documents };
     }),
 
   /** Creates a project, online or not, and gives its id. */

@@ -13,7 +13,8 @@ const flatten = (texts, prefix = "") =>
 const textsOf = (language) => new Map(flatten(LOCALES[language]));
 const placeholdersOf = (text) => [...new Set(text.match(/{{.*?}}/g))].sort();
 const english = textsOf("en");
-const exists = (key) => english.has(key) || english.has(`${key}_other`);
+const exists = (key) =>
+  [...english.keys()].some((each) => each === key || each.replace(/[._][^._]+$/, "") === key);
 
 /** The plural forms that counts up to a thousand take. */
 function formsOf(language) {
