@@ -3,7 +3,7 @@ import pg from "pg";
 
 const NO_SUCH_DATABASE = "3D000";
 
-export const databaseName = (url) => decodeURIComponent(new URL(url).pathname.slice(1));
+export const databaseName = (url) => new pg.Client(url).database;
 
 function execute(url, sql) {
   const pool = createPool(url);
