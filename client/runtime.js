@@ -15,7 +15,8 @@ const systemClock = {
 /**
  * Builds the offline core from a device's services. Nothing happens until `session.start()`.
  *
- * - `server`: `{ address, usesCookie }`. A phone's address is only the one to suggest.
+ * - `server`: `{ address, usesCookie, sendsBlobs }`. A phone's address is only the one to suggest. A
+ *   browser uploads a Blob without holding up the page; a phone cannot make one from bytes.
  * - `databases`: `open(name)` gives `{ exec(sql), run(sql, values), all(sql, values), close() }`;
  *   `remove(name)`.
  * - `files(name)`: a workspace's lasting files, in one flat folder: `write(path, bytes)`,

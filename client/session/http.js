@@ -40,7 +40,7 @@ export function wellFormed(schema, body) {
 
 export const bodyOf = ({ data }, schema = anyObject) => wellFormed(schema, data);
 
-export function createHttp({ clock, http }, address) {
+export function createHttp({ clock, http, server }, address) {
   const client = create({
     baseURL: address,
     allowAbsoluteUrls: false,
@@ -75,6 +75,8 @@ export function createHttp({ clock, http }, address) {
     try {
       return await client.request({
         ...request,
+        ...(server.sendsBlobs &&
+          request.data instanceof ArrayBuffer && { data: new Blob([request.data]) }),
         signal: controller.signal,
         timeout: isPatient ? PATIENT_LIMIT_MS : TRANSFER.callTimeoutMs + 1000,
         ...(isPatient && {

@@ -13,6 +13,7 @@ const AttachmentImage = ({ attachment, label, resizeMode = "cover", style }) => 
         <Image
           source={{ uri }}
           accessible
+          role="img"
           accessibilityLabel={label}
           resizeMode={resizeMode}
           resizeMethod="resize"

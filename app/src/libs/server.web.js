@@ -1,1 +1,1 @@
-export default { address: window.location.origin, usesCookie: true };
+export default { address: window.location.origin, usesCookie: true, sendsBlobs: true };
