@@ -5,7 +5,9 @@ import Row from "./Row";
 /** Buttons that share a line's whole width, or take a line each where their labels do not fit. */
 const ButtonRow = ({ children }) => (
   <Row>
-    {Children.map(children, (button) => button && cloneElement(button, { style: styles.share }))}
+    {Children.toArray(children).map(
+      (button) => button && cloneElement(button, { style: styles.share }),
+    )}
   </Row>
 );
 

@@ -93,7 +93,12 @@ const DraftActions = ({ id, draft, onSaved, onSign }) => {
       {isFailing && <Note tone="failed" text={t("reports.notSaved")} />}
       <Row isSpread style={styles.totalLine}>
         <Total draft={draft} />
-        <Button look="plain" label={t("reports.saveDraft")} onPress={saveDraft} />
+        <Button
+          look="plain"
+          label={t("reports.saveDraft")}
+          onPress={saveDraft}
+          style={styles.save}
+        />
       </Row>
       {!isKeyboardOpen && (
         <ButtonRow>
@@ -113,4 +118,7 @@ const DraftActions = ({ id, draft, onSaved, onSign }) => {
 
 export default DraftActions;
 
-const styles = StyleSheet.create({ totalLine: { marginVertical: -space.xs } });
+const styles = StyleSheet.create({
+  totalLine: { flexWrap: "nowrap", marginVertical: -space.xs },
+  save: { flexShrink: 1, marginRight: -space.md },
+});

@@ -19,7 +19,7 @@ const LanguageSwitch = ({ value, onChange }) => {
     <>
       <Button
         icon="language"
-        label={value.toUpperCase()}
+        label={LANGUAGE_NAMES[value]}
         aria-label={`${title}: ${LANGUAGE_NAMES[value]}`}
         onPress={() => setIsOpen(true)}
       />
