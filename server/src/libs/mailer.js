@@ -21,7 +21,6 @@ export function createMailer({ smtpUrl, mailFrom }) {
       { from: mailFrom },
     );
   return {
-    isSetUp: Boolean(transport),
     from: mailFrom,
     async send(message) {
       if (!transport) throw new Refusal("MAIL_NOT_SET_UP");

@@ -10,9 +10,7 @@ export async function composeLetter({ media, publicUrl }, report, dispatch) {
     project: report.projectName,
     date: formats.date(report.date),
     workingTime: formats.duration(report.totalMinutes),
-  }).map(
-    ([field, value]) => t("reportMail.label", { name: t(`common.field.${field}`) }) + ` ${value}`,
-  );
+  }).map(([field, value]) => t("reportMail.fact", { name: t(`common.field.${field}`), value }));
   const paragraphs = [
     message.trim() || t("reportMail.standardText"),
     [title, ...facts].join("\n"),

@@ -9,7 +9,7 @@ import {
 } from "@oranota/domain";
 import { across, createTable, paragraph, row, rule } from "../../libs/pdf/blocks.js";
 import { COLORS } from "../../libs/pdf/look.js";
-import { drawFrom, gap, heightOf, keptWithNext } from "../../libs/pdf/pages.js";
+import { closed, drawFrom, gap, heightOf, keptWithNext } from "../../libs/pdf/pages.js";
 import { fileName } from "./fileName.js";
 import { loadPictures } from "./pictures.js";
 import { createStationery } from "./stationery.js";
@@ -101,14 +101,18 @@ async function* printReport(sheet, report, pictures) {
     [t("common.field.worker"), report.workerName],
     [t("common.field.status"), !isHandedIn(report) && t(`common.status.${report.status}`)],
   ];
-  const blocks = Object.entries({
-    workingTime: times(sheet, report),
-    materials: materials(sheet, report),
-    description: paragraph(sheet.paper, report.description),
-    signature: signature(sheet, report, pictures),
-    photos: photos(sheet, report, pictures),
-  }).flatMap(([field, content]) => sheet.section(t(`common.field.${field}`), content));
-  yield* sheet.print([...sheet.opening(facts), ...blocks]);
+  const section = (field, blocks) => sheet.section(t(`common.field.${field}`), blocks);
+  const work = [
+    ...section("workingTime", times(sheet, report)),
+    ...section("materials", materials(sheet, report)),
+    ...section("description", paragraph(sheet.paper, report.description)),
+  ];
+  yield* sheet.print([
+    ...sheet.opening(facts),
+    // The signature never stands on a page without any of what was signed.
+    ...closed(work, ...section("signature", signature(sheet, report, pictures))),
+    ...section("photos", photos(sheet, report, pictures)),
+  ]);
   yield* sheet.paper.end();
 }
 

@@ -1,6 +1,6 @@
 // Rows, tables and rules. Each function gives a list of blocks; pages.js says what a block is.
 import { COLORS, PAGE } from "./look.js";
-import { gap, keptWithNext } from "./pages.js";
+import { closed, gap, keptWithNext } from "./pages.js";
 
 const GUTTER = 12;
 const CELL_PADDING = 4;
@@ -52,13 +52,6 @@ export function row(paper, columns, cells, style = "body") {
 }
 
 export const paragraph = (paper, text, style) => row(paper, across([{}]), [text], style);
-
-/** Adds blocks below a row, on the page of its last line. */
-const closed = (lines, ...below) => [
-  ...lines.slice(0, -1),
-  ...keptWithNext([...lines.slice(-1), ...below.slice(0, -1)]),
-  below.at(-1),
-];
 
 /**
  * A table whose columns have a `title`, and may have a `width` and be `isRight`. The titles and the

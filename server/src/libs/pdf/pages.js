@@ -8,6 +8,13 @@ export const gap = (height) => ({ height });
 
 export const keptWithNext = (blocks) => blocks.map((block) => ({ ...block, staysWithNext: true }));
 
+/** Adds `below` to the blocks, on the page of their last one. */
+export const closed = (blocks, ...below) => [
+  ...blocks.slice(0, -1),
+  ...keptWithNext([...blocks.slice(-1), ...below.slice(0, -1)]),
+  below.at(-1),
+];
+
 function* unbreakableRuns(blocks) {
   let start = 0;
   for (const [index, block] of blocks.entries()) {
