@@ -32,4 +32,9 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(project), testTimeout: 120_000 };
+module.exports = {
+  projects: ["ios", "android"].map(project),
+  // Left to itself, Jest would use only one of two cores.
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};
