@@ -41,7 +41,7 @@ const PhotoPicker = ({ report }) => {
       </ButtonRow>
       {limit === 0 && <Note text={t("errors.TOO_MANY_PHOTOS")} />}
       {pick.error?.code === "CAMERA_DENIED" ? (
-        <PermissionNote text={t("photos.cameraDenied")} />
+        <PermissionNote text={t("errors.CAMERA_DENIED")} />
       ) : (
         <Note error={pick.error} />
       )}
