@@ -4,6 +4,14 @@ import { dialog } from "./actions.js";
 
 export const openTab = (page, name) => page.getByRole("tab", { name }).click();
 
+/** Signs in with no new load of the page. */
+export async function signInFromWelcome(page, { email, password }) {
+  await button(page, "Sign in").click();
+  await field(page, "E-mail address").fill(email);
+  await field(page, "Password").fill(password);
+  await page.keyboard.press("Enter");
+}
+
 /** Signs out, and gives the text of the question that came first. */
 export async function signOut(page) {
   const question = dialog(page, "Sign out?");

@@ -17,6 +17,7 @@ import { scratchFolder } from "../support/folders.js";
 import { sha256 } from "../support/samples.js";
 import { startServer } from "../support/server.js";
 import { until } from "../support/until.js";
+import { openTab, signInFromWelcome } from "./accountActions.js";
 import { attachPhotos, fillEntry, goBack, newReport, photoFile, sign } from "./actions.js";
 
 const UPDATE = "A new version is ready. Update now";
@@ -56,7 +57,7 @@ test("a browser killed with a full queue starts offline, and everything arrives 
   const { server, worker, admin, openBrowser } = await setUp(t, WEB_ROOT);
   let page = await openBrowser();
   await signIn(page, worker);
-  await page.getByRole("tab", { name: "Projects" }).click();
+  await openTab(page, "Projects");
   await see(page, "Heating plant");
   await relyOnOfflineCopy(page);
 
@@ -135,10 +136,7 @@ test("an update waits to be asked for, and the old page works on meanwhile", asy
   await button(page, UPDATE).waitFor();
 
   // Signing in loads SQLite's chunk, which the server no longer has.
-  await button(page, "Sign in").click();
-  await field(page, "E-mail address").fill(worker.email);
-  await field(page, "Password").fill(worker.password);
-  await page.keyboard.press("Enter");
+  await signInFromWelcome(page, worker);
   const id = await newReport(page);
   await field(page, "Work done").fill("Bled the radiators");
   assert.equal(await button(page, UPDATE).count(), 0);

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { LIMITS } from "@oranota/domain";
 import { button, field, see, signIn, siteForTests } from "../support/browser.js";
 import { createFirm } from "../support/firm.js";
+import { openTab, signInFromWelcome } from "./accountActions.js";
 import { dialog, goBack, newReport } from "./actions.js";
 import { microphoneArgs, note, openRecorder, speakUntil, WITH_MICROPHONE } from "./voiceActions.js";
 
@@ -76,14 +77,14 @@ test("a second tab takes over with the first one's typing and recording, but not
   await button(first, "Use here").click();
   await field(first, "New password").fill(worker.password);
   await button(first, "Save and sign in").click();
-  await first.getByRole("tab", { name: "Settings" }).click();
+  await openTab(first, "Settings");
   await see(first, "Mia Neu");
 
   // The second tab has not seen the account change, and nobody is left to give way.
   await first.close();
   await button(second, "Use here").click();
   await goBack(second);
-  await second.getByRole("tab", { name: "Settings" }).click();
+  await openTab(second, "Settings");
   await see(second, "Mia Neu");
 });
 
@@ -98,15 +99,8 @@ test("five accounts keep unsent work in one browser, which is asked to let it la
   });
   await page.goto("/");
 
-  async function enter({ email, password }) {
-    await button(page, "Sign in").click();
-    await field(page, "E-mail address").fill(email);
-    await field(page, "Password").fill(password);
-    await page.keyboard.press("Enter");
-  }
-
   async function leave(label) {
-    await page.getByRole("tab", { name: "Settings" }).click();
+    await openTab(page, "Settings");
     await button(page, label).click();
     await button(dialog(page), label).click();
   }
@@ -123,7 +117,7 @@ test("five accounts keep unsent work in one browser, which is asked to let it la
   await button(page, "Try demo").click();
   await leave("Leave demo");
   for (const person of people) {
-    await enter(person);
+    await signInFromWelcome(page, person);
     await writeAndSignOut(person.email);
   }
   await button(page, "Try demo").click();
@@ -131,7 +125,7 @@ test("five accounts keep unsent work in one browser, which is asked to let it la
   assert(await page.evaluate(() => globalThis.wasAsked));
 
   await page.reload();
-  await enter(people[0]);
+  await signInFromWelcome(page, people[0]);
   await page.getByText("No project").click();
   assert.equal(await field(page, "Work done").inputValue(), people[0].email);
   await goBack(page);
