@@ -116,6 +116,8 @@ export const microphone = {
   /** The system's media service dies. iOS then prepares every recorder again, on a new file. */
   fail() {
     for (const recorder of recorders) {
+      // The service takes longer to come back than the app takes to let a recorder go.
+      if (recorder.wasReset) continue;
       recorder.finish("failed");
       recorder.wasReset = Boolean(recorder.limit);
       if (isIos && recorder.options) recorder.prepare(recorder.options);
