@@ -132,6 +132,7 @@ CREATE TABLE reports (
   CHECK ((received_at IS NOT NULL) = (status IN ('submitted', 'reviewed')))
 );
 CREATE INDEX ON reports (user_id, feed_position);
+CREATE INDEX ON reports (user_id, received_at) WHERE status <> 'deleted';
 -- The office's order, under each of its filters. The first also holds all that its sums need.
 CREATE INDEX ON reports (org_id, date, created_at, id)
   INCLUDE (user_id, project_id, status, type, total_minutes) WHERE received_at IS NOT NULL;

@@ -1,10 +1,9 @@
 // What must hold on a device after every event.
-import { areRivals, deletionFact, ensure, fileFact, grewFrom, isSubmitted } from "./record.js";
+import { areRivals, deletionFact, ensure, fileFact, grewFrom } from "./record.js";
 
 /** Follows what one device shows and holds, and checks each change against the record. */
 export function watchDevice(world, device) {
   const { record } = world;
-  const { isOld } = record;
   const { name } = device;
   /** By report: the `version` on the device, and the `report` as its screen has it. */
   const shown = new Map();
@@ -57,17 +56,17 @@ export function watchDevice(world, device) {
   }
 
   function mayLetGo(fact, { reportId, sum, isListed }) {
-    const { version } = shown.get(reportId);
-    if (isListed && version.gist?.files.includes(sum))
-      return (
-        isSubmitted(version) && isOld(record.arrivedAt(fact)) && record.mayBelieve(device, fact)
-      );
+    const { version, report } = shown.get(reportId);
+    const listing = isListed && report?.attachments.find(({ sha256 }) => sha256 === sum);
+    if (listing) return record.isPastKeeping(version, fact) && listing.uploadState === "uploaded";
     // The worker removed it. But another device may yet submit a version that lists it.
     const isKnownElsewhere = record.versions.some(
       (other) =>
         other.reportId === reportId && other.gist?.files.includes(sum) && record.arrivedAt(other),
     );
-    return !isKnownElsewhere || record.arrivedAt(fact) || isOld(record.files.get(sum).madeAt);
+    return (
+      !isKnownElsewhere || record.arrivedAt(fact) || record.isOld(record.files.get(sum).madeAt)
+    );
   }
 
   function followFiles() {
@@ -95,9 +94,10 @@ export function watchDevice(world, device) {
       const claim = `${name} shows ${version.name} of ${id} as synced, but the server lacks`;
       ensure(record.mayBelieve(device, version), `${claim} it`);
       for (const fact of version.gist.files.map((sum) => fileFact(id, sum))) {
-        // The server only looks for the loss of files that a device may still hold.
-        const isPastRepair = !held.has(fact) && isOld(record.arrivedAt(fact));
-        ensure(record.mayBelieve(device, fact) || isPastRepair, `${claim} the file ${fact}`);
+        ensure(
+          record.mayBelieve(device, fact) || record.isPastKeeping(version, fact),
+          `${claim} the file ${fact}`,
+        );
       }
     }
   }

@@ -40,6 +40,9 @@ export function createRecord(scheduler) {
   const versions = [];
   // By version, file, deletion, mail or project: { since, goneAt, wasRestoredAway }.
   const facts = new Map();
+  /** When the server first held it, or undefined. */
+  const arrivedAt = (key) => facts.get(key)?.since;
+  const isOld = (time) => scheduler.now() - time >= 30 * DAY_MS;
 
   return {
     versions,
@@ -78,10 +81,11 @@ export function createRecord(scheduler) {
         facts.set(key, { since: scheduler.now(), ...facts.get(key), goneAt: Infinity });
     },
 
-    /** Whether the 30 days for which spare files are kept have passed since then. */
-    isOld: (time) => scheduler.now() - time >= 30 * DAY_MS,
-    /** When the server first held it, or undefined. */
-    arrivedAt: (key) => facts.get(key)?.since,
+    isOld,
+    arrivedAt,
+    /** Whether devices need no longer keep a file of this version, nor the server look for its loss. */
+    isPastKeeping: (version, fact) =>
+      isSubmitted(version) && isOld(arrivedAt(version)) && isOld(arrivedAt(fact)),
     isOnServer: (key) => facts.get(key)?.goneAt === Infinity,
     wasRestoredAway: (key) => Boolean(facts.get(key)?.wasRestoredAway),
     /** The server holds it, or did, and the device has had no news since that ended. */

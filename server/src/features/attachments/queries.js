@@ -15,11 +15,20 @@ export const listAttachments = (db, userId, reportId, files, now) =>
     [userId, reportId, JSON.stringify(files), now],
   );
 
+const UPLOADED = `SELECT report_id AS "reportId", id, size_bytes AS "sizeBytes" FROM attachments
+  WHERE uploaded_at IS NOT NULL AND unlisted_at IS NULL`;
+
+/** A worker's finished files, but for those that were both uploaded and submitted before `since`. */
 export const listUploadedSince = (db, userId, since) =>
   rows(
     db,
-    `SELECT report_id AS "reportId", id, size_bytes AS "sizeBytes" FROM attachments
-     WHERE user_id = $1 AND uploaded_at >= $2 AND unlisted_at IS NULL ORDER BY report_id, id`,
+    `${UPLOADED} AND user_id = $1 AND uploaded_at >= $2
+     UNION
+     ${UPLOADED} AND report_id = ANY (array(
+       SELECT id FROM reports
+       WHERE user_id = $1 AND status <> 'deleted' AND (received_at IS NULL OR received_at >= $2)
+     ))
+     ORDER BY 1, 2`,
     [userId, since],
   );
 
