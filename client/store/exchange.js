@@ -93,7 +93,8 @@ export function createExchange({ db, folder, clock, crypto }) {
 
     takePage: ({ cursor, full, hasMore, reports, deleted, serverTime }) =>
       db.write(async (tx) => {
-        if (full) await tx.run("UPDATE reports SET unverified = 1 WHERE stamp IS NOT NULL");
+        if (full)
+          await tx.run("UPDATE reports SET unverified = 1, stamp = NULL WHERE stamp IS NOT NULL");
         for (const copy of [...reports, ...deleted]) {
           await learn(tx, folder, copy);
           await tx.run("UPDATE reports SET unverified = 0, stamp = ? WHERE id = ?", [
@@ -106,7 +107,7 @@ export function createExchange({ db, folder, clock, crypto }) {
         await forgetOldSetbacks(tx);
         if (hasMore) return;
         const lost = await tx.all(
-          "UPDATE reports SET unverified = 0, stamp = NULL WHERE unverified RETURNING id",
+          "UPDATE reports SET unverified = 0 WHERE unverified RETURNING id",
         );
         for (const { id } of lost) await insist(tx, id);
         await freeSpares(tx, folder, Date.parse(serverTime));

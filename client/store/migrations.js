@@ -26,9 +26,9 @@ CREATE TABLE reports (
   -- The server has yet to confirm this content.
   unsent INTEGER NOT NULL DEFAULT 0,
   last_sent_at INTEGER,
-  -- The server's name for the last state that it told of.
+  -- The server's name for the last state that a pull has shown.
   stamp TEXT,
-  -- That state came with the answer to a write, and no pull has shown it yet.
+  -- The answer to a write has told of another state since.
   unverified INTEGER NOT NULL DEFAULT 0,
   received_at TEXT,
   -- The project's name, number, customer and address, as the server keeps them for this report.

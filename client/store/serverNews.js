@@ -64,10 +64,7 @@ export function noteFiles(tx, reportId, attachments) {
  * pull must show it or a later one. If it does not, the server has gone back in time.
  */
 export const expectInPull = (tx, id, stamp) =>
-  tx.run("UPDATE reports SET unverified = 1, stamp = ?1 WHERE id = ?2 AND stamp IS NOT ?1", [
-    stamp,
-    id,
-  ]);
+  tx.run("UPDATE reports SET unverified = 1 WHERE id = ? AND stamp IS NOT ?", [id, stamp]);
 
 async function noteFilesAndMails(tx, { id, attachments = [], emails = [] }, isKnown) {
   if (isKnown) {

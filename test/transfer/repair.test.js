@@ -1,10 +1,11 @@
-// A restore that comes before a pull has confirmed the last repair or answer.
+// Restores at awkward moments.
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { backUpDatabase } from "../support/backup.js";
-import { editReport, writeDraft } from "../support/work.js";
+import { DAY_MS } from "@oranota/domain";
+import { backUpDatabase, backUpFolder } from "../support/backup.js";
+import { editReport, signReport, writeAndSubmit, writeDraft } from "../support/work.js";
 import { CUT } from "./gateway.js";
-import { PUT_REPORT, SECOND, transferRig } from "./rig.js";
+import { MAIL, PUT_REPORT, SECOND, transferRig } from "./rig.js";
 
 const setUp = transferRig();
 
@@ -51,4 +52,33 @@ test("a deletion that a device only heard of in the answer to a repeat is repair
 
   assert.equal(await phone.report(id), null);
   assert.equal((await worker.call("GET", `/reports/${id}`)).status, 404);
+});
+
+test("a report that a restore took back to its last pulled state is sent again only once", async (t) => {
+  const { phone, server, project } = await setUp(t);
+  const id = await writeAndSubmit(phone.workspace, project.id);
+  await phone.syncNow();
+  const restore = await backUpDatabase(server.pool);
+  await phone.workspace.mails.queue(id, MAIL);
+  await phone.settle();
+  await restore();
+
+  const before = phone.gateway.seen(PUT_REPORT).length;
+  await phone.wait(120 * SECOND);
+  assert.equal(phone.gateway.seen(PUT_REPORT).length, before + 1);
+});
+
+test("a lost file is replaced that was uploaded long before its report was submitted", async (t) => {
+  const { phone, server, project, passServerTime, assertDelivered } = await setUp(t);
+  const restoreMedia = backUpFolder(server.settings.mediaDir);
+  const id = await writeDraft(phone.workspace, project.id);
+  await signReport(phone.workspace, id);
+  await phone.syncNow();
+  await passServerTime(31 * DAY_MS);
+  await phone.workspace.reports.submit(id);
+  await phone.syncNow();
+
+  restoreMedia();
+  await phone.syncNow();
+  await assertDelivered(id, 1);
 });
