@@ -26,6 +26,7 @@ const systemClock = {
  * - `crypto`: `uuid()`, and `sha256(bytes)` in hex.
  * - `network.subscribe(listener)`: calls it with false when there is no network, else true.
  * - `lifecycle.subscribe(listener)`: calls it with "active", "inactive" or "background".
+ * - `microphone`, `speaker` and `keepAwake`: see voice/voice.js.
  * - `clock` (optional): `now()` in milliseconds, and `after(milliseconds, action)`, which gives a
  *   function that cancels.
  * - `http` (optional): more settings for axios.

@@ -82,9 +82,10 @@ export function createRecorder({
 
   async function record(take, input, isNew) {
     if (isNew) {
+      const report = await reports.get(take.reportId);
       // Even a change of nothing has a new report listed and kept.
-      await reports.change(take.reportId, (report) => report);
-      assertRoomForVoiceNote(await reports.get(take.reportId));
+      if (!report?.touched) await reports.change(take.reportId, (content) => content);
+      assertRoomForVoiceNote(report);
     }
     const name = await input.prepare();
     await takes.addSegment(take, name);

@@ -46,9 +46,10 @@ test("Unfinished file: Chromium killed 20 s into a recording gives it back, offl
 
   const { processInfo } = await devTools.send("SystemInfo.getProcessInfo");
   const { recordedSeconds } = await audioOf(page);
+  const closed = context.waitForEvent("close");
   // Chromium leads a process group, so its helpers die with it.
   process.kill(-processInfo.find(({ type }) => type === "browser").id, "SIGKILL");
-  await context.waitForEvent("close");
+  await closed;
 
   context = await launch({ offline: true });
   [page] = context.pages();

@@ -16,7 +16,7 @@ const phoneNote = async (durationSec) => ({
   waveform: [20, 80, 50],
 });
 
-test("Format mismatch, No duration in the file: the office plays, seeks and ends a phone's notes", async (t) => {
+test("Format mismatch: the office plays, seeks and ends a phone's notes", async (t) => {
   const { admin, worker, project } = await createFirm(site.server);
   const files = [await phoneNote(200), await phoneNote(100), await phoneNote(10)];
   const { id } = await submitReport(worker, project.id, { files });

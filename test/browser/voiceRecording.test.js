@@ -28,7 +28,7 @@ async function openDraft(t, options = WITH_MICROPHONE) {
 const assertNear = (actual, expected, tolerance) =>
   assert(Math.abs(actual - expected) <= tolerance, `${actual} is not ${expected} ± ${tolerance}`);
 
-test("Acceptance check 7: Voice note", async (t) => {
+test("Acceptance check 7: Voice note. No duration in the file: it seeks and ends in the office", async (t) => {
   const { page, id, admin } = await openDraft(t, { ...WITH_MICROPHONE, serviceWorkers: "allow" });
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);
@@ -61,6 +61,11 @@ test("Acceptance check 7: Voice note", async (t) => {
     office.waitForEvent("download"),
     button(office, "Download voice note").click(),
   ]);
+  await note(office).getByRole("slider").press("ArrowRight");
+  await button(note(office), "Play").click();
+  await see(note(office), /^0:0[6-9] \//);
+  await see(note(office), /^0:1\d$/);
+
   const report = await admin.must("GET", `/reports/${id}`);
   assert.equal(download.suggestedFilename(), `${referenceOf(report)} Voice note 1.m4a`);
 
