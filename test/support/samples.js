@@ -67,6 +67,30 @@ export const sampleEntry = (fields) => ({
   ...fields,
 });
 
+const material = (description, quantity, unit) => ({
+  id: randomUUID(),
+  description,
+  quantity,
+  unit,
+});
+
+/** What a fitter writes on a usual day. */
+export const USUAL_DAY = {
+  type: "assembly",
+  description:
+    "Drained the heating circuit, removed the old pump and fitted the new one with two ball valves. " +
+    "Refilled and bled the system, tested it at 3 bar for an hour and showed the caretaker the settings.",
+  entries: [
+    sampleEntry({ end: "12:00", activity: "Removed the old pump and the corroded pipework" }),
+    sampleEntry({ start: "12:30", activity: "Fitted, insulated and tested the new pump" }),
+  ],
+  materials: [
+    material("Circulation pump 25-60", "1", "pcs"),
+    material("Ball valve DN 25", "2", "pcs"),
+    material("Copper pipe 22 × 1 mm", "4.5", "m"),
+  ],
+};
+
 /** The body of a PUT for a draft of 8 h 30 min. */
 export function draftBody(projectId, { history = [changeId()], ...fields } = {}) {
   return {
@@ -118,17 +142,21 @@ export function documentForm({
   return form;
 }
 
-/** Submits a report as `person`, uploads its signature and `files`, and gives it as it is stored. */
-export async function submitReport(person, projectId, { files = [], ...fields } = {}) {
+async function sendReport(person, files, bodyWith) {
   const path = `/reports/${randomUUID()}`;
-  const all = [sampleFile("signature"), ...files];
-  const listed = all.map(listing);
-  await person.must(
-    "PUT",
-    path,
-    submittedBody(projectId, { image: listed[0], attachments: listed.slice(1), ...fields }),
-  );
+  const listed = files.map(listing);
+  await person.must("PUT", path, bodyWith(listed));
   for (const [index, { id }] of listed.entries())
-    await person.must("POST", `${path}/attachments`, sliceForm(id, all[index].bytes));
+    await person.must("POST", `${path}/attachments`, sliceForm(id, files[index].bytes));
   return person.must("GET", path);
 }
+
+/** Sends a draft as `person`, uploads its `files`, and gives it as it is stored. */
+export const sendDraft = (person, projectId, { files = [], ...fields } = {}) =>
+  sendReport(person, files, (attachments) => draftBody(projectId, { attachments, ...fields }));
+
+/** The same for a submitted report, with its signature. */
+export const submitReport = (person, projectId, { files = [], ...fields } = {}) =>
+  sendReport(person, [sampleFile("signature"), ...files], ([image, ...attachments]) =>
+    submittedBody(projectId, { image, attachments, ...fields }),
+  );
