@@ -37,6 +37,7 @@ test("Unfinished file: Chromium killed 20 s into a recording gives it back, offl
   let [page] = context.pages();
   await watchAudio(page);
   await signIn(page, worker);
+  const cookies = await context.cookies();
   const id = await newReport(page);
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   const devTools = await context.browser().newBrowserCDPSession();
@@ -52,6 +53,8 @@ test("Unfinished file: Chromium killed 20 s into a recording gives it back, offl
   await closed;
 
   context = await launch({ offline: true });
+  // Chromium writes a cookie to disk only after half a minute, and this sign-in may be younger.
+  await context.addCookies(cookies);
   [page] = context.pages();
   await page.goto("/app/reports");
   await see(page, "An unfinished recording was recovered");
