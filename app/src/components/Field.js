@@ -19,6 +19,8 @@ const Field = ({
   after,
   wraps = false,
   style,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...props
@@ -28,6 +30,15 @@ const Field = ({
     setIsFocused(focused);
     listener?.(event);
   };
+
+  // In a phone's sheet a new `value` comes one render late, and meanwhile the input would undo the key.
+  const [echo, setEcho] = useState(null);
+  if (echo && echo.before !== value) setEcho(null);
+  function type(text) {
+    setEcho({ before: value, text });
+    onChangeText(text);
+  }
+
   return (
     <FieldFrame {...{ label, hint, problem, isFaulty, isFocused, style }}>
       {before}
@@ -36,6 +47,10 @@ const Field = ({
         aria-invalid={isFaulty}
         placeholderTextColor={colors.placeholder}
         cursorColor={colors.accent}
+        value={echo?.text ?? value}
+        onChangeText={type}
+        // It grows, and iOS follows the cursor only in the nearest view that scrolls.
+        scrollEnabled={false}
         onFocus={track(true, onFocus)}
         onBlur={track(false, onBlur)}
         style={[

@@ -1,4 +1,4 @@
-import { Fragment, useEffect } from "react";
+import { Fragment, useEffect, useEffectEvent } from "react";
 import { BackHandler, Keyboard, KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 
@@ -7,13 +7,15 @@ export const AboveOverlays = Fragment;
 /** Covers the app until Back is pressed. It is no native Modal, of which iOS shows one at a time. */
 const Overlay = ({ label, onClose, children }) => {
   useEffect(() => Keyboard.dismiss(), []);
+  // Back goes to the newest listener, so one that subscribed again would pass the overlays above it.
+  const close = useEffectEvent(onClose);
   useEffect(() => {
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
+      close();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <Portal>
@@ -21,7 +23,7 @@ const Overlay = ({ label, onClose, children }) => {
         behavior="padding"
         style={StyleSheet.absoluteFill}
         role="dialog"
-        aria-modal
+        accessibilityViewIsModal
         aria-label={label}
         onAccessibilityEscape={onClose}
       >
