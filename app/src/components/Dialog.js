@@ -1,12 +1,13 @@
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { colors, radius, size, space } from "../assets/theme";
+import useHasJustAppeared from "../hooks/useHasJustAppeared";
 import Overlay from "./Overlay";
 
 export const Scrim = ({ onPress }) => (
   <Pressable
     aria-hidden
     tabIndex={-1}
-    onPress={onPress}
+    onPress={useHasJustAppeared() ? undefined : onPress}
     style={[StyleSheet.absoluteFill, styles.scrim]}
   />
 );

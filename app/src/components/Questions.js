@@ -1,10 +1,16 @@
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { ConfirmContext } from "../hooks/useConfirm";
+import useHasJustAppeared from "../hooks/useHasJustAppeared";
 import Button from "./Button";
 import Dialog from "./Dialog";
 import Text from "./Text";
+
+/** Keeps a double tap from answering a question that nobody has read. */
+const Shield = () =>
+  useHasJustAppeared() && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 
 const Question = ({ title, message, confirmLabel, cancelLabel, isDestructive, onAnswer }) => {
   const { t } = useTranslation();
@@ -26,6 +32,7 @@ const Question = ({ title, message, confirmLabel, cancelLabel, isDestructive, on
           onPress={() => onAnswer(false)}
         />
       )}
+      <Shield />
     </Dialog>
   );
 };

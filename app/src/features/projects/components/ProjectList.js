@@ -5,10 +5,12 @@ import { FlatList, StyleSheet } from "react-native";
 import { space } from "../../../assets/theme";
 import Card from "../../../components/Card";
 import Loaded from "../../../components/Loaded";
+import LoadingCards from "../../../components/LoadingCards";
 import NothingHere from "../../../components/NothingHere";
 import { columnStyle } from "../../../components/Screen";
 import SearchField from "../../../components/SearchField";
 import Text from "../../../components/Text";
+import useIsFirstSync from "../../../hooks/useIsFirstSync";
 import useProjects from "../../../hooks/useProjects";
 
 const ProjectCard = ({ project, onOpen }) => {
@@ -25,6 +27,7 @@ const ProjectCard = ({ project, onOpen }) => {
 const ProjectList = ({ onOpen }) => {
   const { t } = useTranslation();
   const projects = useProjects();
+  const isFirstSync = useIsFirstSync();
   const [search, setSearch] = useState("");
   const all = projects.data ?? [];
   const found = all.filter(({ name, number, customerName, address }) =>
@@ -44,7 +47,9 @@ const ProjectList = ({ onOpen }) => {
       ListHeaderComponent={
         all.length > 0 ? <SearchField value={search} onChangeText={setSearch} /> : null
       }
-      ListEmptyComponent={<Loaded query={projects}>{() => nothing}</Loaded>}
+      ListEmptyComponent={
+        <Loaded query={projects}>{() => (isFirstSync ? <LoadingCards /> : nothing)}</Loaded>
+      }
       keyboardShouldPersistTaps="handled"
       windowSize={5}
       contentContainerStyle={columnStyle}

@@ -4,6 +4,7 @@ import Card from "../../../components/Card";
 import Chips from "../../../components/Chips";
 import ChoiceField from "../../../components/ChoiceField";
 import DateField from "../../../components/DateField";
+import useIsFirstSync from "../../../hooks/useIsFirstSync";
 import useProjects from "../../../hooks/useProjects";
 import useDraftValue from "../hooks/useDraftValue";
 
@@ -19,6 +20,7 @@ const optionOf = (project) => ({
 const DraftHead = ({ draft, projectName, onNewProject }) => {
   const { t } = useTranslation();
   const projects = useProjects();
+  const isFirstSync = useIsFirstSync();
   const [type, projectId, date, isChecked] = useDraftValue(draft, ({ report, ...state }) => [
     report.type,
     report.projectId,
@@ -32,6 +34,7 @@ const DraftHead = ({ draft, projectName, onNewProject }) => {
       <Chips
         label={t("common.field.type")}
         options={REPORT_TYPES.map((value) => ({ value, label: t(`common.type.${value}`) }))}
+        fill
         value={type}
         onChange={set("type")}
       />
@@ -41,7 +44,7 @@ const DraftHead = ({ draft, projectName, onNewProject }) => {
         options={projects.data?.map(optionOf) ?? []}
         value={projectId}
         text={projectName}
-        emptyText={t("reports.noProjects")}
+        emptyText={t(isFirstSync || projects.isPending ? "common.loading" : "reports.noProjects")}
         action={{ label: t("projects.newHere"), icon: "location-outline", onPress: onNewProject }}
         problem={isChecked && !projectId ? { code: "PROJECT_MISSING" } : projects.error}
         onChange={set("projectId")}

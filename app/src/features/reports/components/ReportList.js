@@ -1,8 +1,10 @@
 import { FlatList, StyleSheet, View } from "react-native";
 import { space } from "../../../assets/theme";
 import Loaded from "../../../components/Loaded";
+import LoadingCards from "../../../components/LoadingCards";
 import NothingHere from "../../../components/NothingHere";
 import { columnStyle } from "../../../components/Screen";
+import useIsFirstSync from "../../../hooks/useIsFirstSync";
 import useReportPages from "../hooks/useReportPages";
 import ReportCard from "./ReportCard";
 import ReportLine, { TableHead } from "./ReportLine";
@@ -19,6 +21,7 @@ const ReportList = ({
   renderSyncBadge,
 }) => {
   const query = useReportPages({ projectId, status });
+  const isFirstSync = useIsFirstSync();
   const Item = isTable ? ReportLine : ReportCard;
   return (
     <FlatList
@@ -32,7 +35,13 @@ const ReportList = ({
       }
       ListEmptyComponent={
         <Loaded query={query}>
-          {() => <NothingHere icon="document-text-outline" text={emptyText} />}
+          {() =>
+            isFirstSync ? (
+              <LoadingCards />
+            ) : (
+              <NothingHere icon="document-text-outline" text={emptyText} />
+            )
+          }
         </Loaded>
       }
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}
