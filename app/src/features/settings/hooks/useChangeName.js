@@ -9,6 +9,7 @@ const useChangeName = () => {
       // The device takes its user from the answer to a refresh.
       await api.renew();
     },
+    meta: { showsOwnError: true },
   });
 };
 
