@@ -5,8 +5,8 @@ import Icon from "./Icon";
 import Row from "./Row";
 import Text from "./Text";
 
-/** A choice of one among a few `options`, each `{ value, label }`. */
-const Chips = ({ label, options, value, onChange, style }) => (
+/** A choice of one among a few `options`, each `{ value, label }`. Those that `fill` share the whole line. */
+const Chips = ({ label, options, value, onChange, fill = false, style }) => (
   <Row role="group" aria-label={label} style={style}>
     {options.map((option) => {
       const isChosen = option.value === value;
@@ -18,7 +18,7 @@ const Chips = ({ label, options, value, onChange, style }) => (
           accessibilityState={{ selected: isChosen }}
           borderless
           onPress={() => onChange(option.value)}
-          style={[styles.chip, isChosen && styles.chosen]}
+          style={[styles.chip, fill && styles.filling, isChosen && styles.chosen]}
         >
           <>
             {isChosen && <Icon name="checkmark" size={16} color={colors.accentDark} />}
@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  filling: { flexGrow: 1, justifyContent: "center", paddingHorizontal: space.xs },
   chosen: { borderColor: colors.accent, backgroundColor: colors.tint },
 });

@@ -14,5 +14,5 @@ const Overlay = ({ label, onClose, children }) => (
 export default Overlay;
 
 const styles = StyleSheet.create({
-  top: { position: "fixed", top: 0, left: 0, right: 0, zIndex: 10_000, pointerEvents: "none" },
+  top: { position: "fixed", inset: 0, overflow: "hidden", zIndex: 10_000, pointerEvents: "none" },
 });

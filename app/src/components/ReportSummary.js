@@ -22,7 +22,7 @@ const Details = ({ lines }) =>
 
 const Entry = ({ entry, t, formats }) => (
   <View>
-    <Row isSpread>
+    <Row isSpread style={styles.line}>
       <Text kind="strong">{formats.timeSpan(entry)}</Text>
       <Text>{formats.duration(entryMinutes(entry))}</Text>
     </Row>
@@ -46,18 +46,18 @@ const ReportSummary = ({ report, language }) => {
   const formats = formatsFor(language ?? i18n.language);
   const filled = (rows) => rows.filter((row) => !isBlankRow(row));
   const materials = filled(materialsOf(report));
-  const facts = [
-    t(`common.reportOfType.${report.type}`),
-    report.date && formats.day(report.date),
-    report.workerName,
-  ];
+  const whose = [report.projectNumber, report.customerName].filter(Boolean).join(" · ");
 
   return (
     <>
       <Card title={report.projectName ?? t("common.noProject")}>
         <View>
-          <Text>{facts.filter(Boolean).join(" · ")}</Text>
-          <Details lines={[report.projectNumber, report.customerName, report.address]} />
+          <Row isSpread style={styles.line}>
+            <Text>{t(`common.reportOfType.${report.type}`)}</Text>
+            <Text>{report.date && formats.day(report.date)}</Text>
+          </Row>
+          {report.workerName ? <Text>{report.workerName}</Text> : null}
+          <Details lines={[whose, report.address]} />
         </View>
       </Card>
       <Card title={t("common.field.workingTime")}>
@@ -94,6 +94,7 @@ const ReportSummary = ({ report, language }) => {
 export default ReportSummary;
 
 const styles = StyleSheet.create({
+  line: { rowGap: 0 },
   total: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.hairline },
   material: { flexDirection: "row", gap: space.md },
   fill: { flex: 1 },

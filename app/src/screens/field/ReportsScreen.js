@@ -22,10 +22,8 @@ const ReportsScreen = ({ navigation }) => {
   const chips = (
     <Chips
       label={t("common.field.status")}
-      options={[
-        { value: null, label: t("reports.all") },
-        ...STATUSES.map((value) => ({ value, label: t(`common.status.${value}`) })),
-      ]}
+      options={STATUSES.map((value) => ({ value, label: t(`common.status.${value}`) }))}
+      fill={!isWide}
       value={status}
       onChange={(chosen) => setStatus(chosen === status ? null : chosen)}
     />
@@ -48,7 +46,7 @@ const ReportsScreen = ({ navigation }) => {
         iconSize={32}
         color={colors.card}
         label={t("reports.new")}
-        onPress={() => create.mutate({}, { onSuccess: open })}
+        onPress={() => create.isPending || create.mutate({}, { onSuccess: open })}
         style={styles.plus}
       />
     </Screen>

@@ -101,5 +101,5 @@ export default EntryRow;
 
 const styles = StyleSheet.create({
   times: { alignItems: "flex-end" },
-  pause: { flexGrow: 1, flexBasis: 112, minWidth: 0 },
+  pause: { flexGrow: 1, flexBasis: 104, minWidth: 0 },
 });

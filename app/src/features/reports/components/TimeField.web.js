@@ -8,4 +8,4 @@ const TimeField = ({ time: _time, onPick: _onPick, ...field }) => (
 
 export default TimeField;
 
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 80, minWidth: 0 } });
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 66, minWidth: 0 } });
