@@ -19,3 +19,17 @@ export function matchesSearch(search, texts) {
     .split(/\s+/)
     .every((word) => haystack.includes(word));
 }
+
+// Mail programs copy an address as Meier, Anna <anna@example.org>, with or without quotes. A surname
+// has no dot, so a mistyped address before the comma is still reported.
+const NAMED_ADDRESS = /(?:"[^"]*"\s*|(?:^|[\s,;])(?:[^<>@,;\n".]+,)?[^<>@,;\n"]*)<([^<>]*)>/g;
+const INVISIBLE = /\p{Cf}/gu;
+
+/** Splits typed or pasted addresses at commas, semicolons, spaces and line ends. */
+export const splitAddresses = (text) =>
+  text
+    .replace(INVISIBLE, "")
+    .replace(NAMED_ADDRESS, " $1 ")
+    .split(/[\s,;]+/)
+    .map((address) => address.replace(/^mailto:/i, ""))
+    .filter(Boolean);

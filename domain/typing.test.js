@@ -7,6 +7,7 @@ import {
   entryProblems,
   formatsFor,
   LANGUAGES,
+  inviteUserSchema,
   mailSchema,
   matchesSearch,
   readBreak,
@@ -132,6 +133,24 @@ test("addresses are split by comma, semicolon, space or line, whatever their cas
   );
   const eleven = Array.from({ length: 11 }, (_, index) => `a${index}@example.org`).join();
   assert.equal(read(eleven).problems.recipients.code, "TOO_MANY_RECIPIENTS");
+});
+
+test("a pasted name and address are the same as typed ones", () => {
+  const read = (email) =>
+    checkForm(inviteUserSchema, { displayName: " Anna \t Öz\n", email, role: "worker" });
+  for (const email of [
+    " Anna@Example.org;",
+    "Öz, Anna <anna@example.org>",
+    "mailto:anna@example.org",
+    "\u202aanna@example.org\u200b",
+  ])
+    assert.deepEqual(read(email).value, {
+      displayName: "Anna Öz",
+      email: "anna@example.org",
+      role: "worker",
+    });
+  for (const email of ["anna@example,org", "anna@example.org ben@example.org", ";"])
+    assert.equal(read(email).problems.email.typed, email);
 });
 
 test("a search ignores case, accents and the order of words", () => {

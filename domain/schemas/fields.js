@@ -2,13 +2,17 @@
 import { z } from "zod";
 import { LANGUAGES } from "../languages.js";
 import { LIMITS } from "../limits.js";
-import { cleanText } from "../text.js";
+import { cleanText, splitAddresses } from "../text.js";
 
 export const idField = z.guid().toLowerCase();
 
 export const textField = (max) => z.string().max(max, "TOO_LONG").overwrite(cleanText);
 
-export const requiredLine = (max) => textField(max).trim().min(1, "REQUIRED");
+/** A name or a title: doubled spaces, tabs and line ends in it are one space. */
+export const requiredLine = (max) =>
+  textField(max)
+    .overwrite((text) => text.trim().replace(/\s+/g, " "))
+    .min(1, "REQUIRED");
 
 /** Takes null, or no value at all, as `fallback`. */
 export const orElse = (field, fallback) => field.nullish().transform((value) => value ?? fallback);
@@ -22,12 +26,18 @@ export const instantField = z.iso
   .max(40)
   .refine((instant) => instant >= "1900" && instant < "9999");
 
+/** Anything but one address stays as it was typed, for the message that refuses it. */
+function bareAddress(text) {
+  const addresses = splitAddresses(text);
+  return addresses.length === 1 ? addresses[0].toLowerCase() : text;
+}
+
 export const emailField = z
   .string()
   .trim()
-  .toLowerCase()
   .min(1, "REQUIRED")
   .max(LIMITS.email, { error: "TOO_LONG", abort: true })
+  .overwrite(bareAddress)
   .regex(
     /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d\u00df-\u024f][a-z\d\u00df-\u024f-]*\.)+[a-z][a-z\d-]+$/,
     "EMAIL_INVALID",

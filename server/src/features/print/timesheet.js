@@ -21,8 +21,7 @@ function byWorker(reports, language) {
   const groups = new Map(reports.map(({ userId }) => [userId, []]));
   for (const report of reports) groups.get(report.userId).push(report);
   return Array.from(groups.values(), (own) => ({
-    // It stands on every page, where line ends in it would take the rows' room.
-    name: own.at(-1).workerName.replace(/\s+/g, " "),
+    name: own.at(-1).workerName,
     email: own.at(-1).workerEmail,
     reports: own,
   })).sort((a, b) => a.name.localeCompare(b.name, language));
