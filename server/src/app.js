@@ -17,6 +17,7 @@ import statisticsRoutes from "./features/statistics/routes.js";
 import userRoutes from "./features/users/routes.js";
 import answerHeaders from "./plugins/answerHeaders.js";
 import browserApp from "./plugins/browserApp.js";
+import emptyInput from "./plugins/emptyInput.js";
 import orderlyStop from "./plugins/orderlyStop.js";
 import refusals, { refuseOnSocket, sendRefusal } from "./plugins/refusals.js";
 import signIn from "./plugins/signIn.js";
@@ -55,6 +56,7 @@ export function buildApp({ logger = false, trustProxy = false, webRoot, ...servi
     return503OnClosing: false,
   });
   app.register(answerHeaders);
+  app.register(emptyInput);
   app.register(orderlyStop);
   app.register(refusals);
   app.register(cookie);

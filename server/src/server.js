@@ -1,15 +1,11 @@
 import { buildApp } from "./app.js";
 import { startMailSender } from "./features/mail/sender.js";
 import { startHousekeeping } from "./housekeeping.js";
+import { systemClock } from "./libs/clock.js";
 import { createPool, migrate } from "./libs/database.js";
 import { createMailer } from "./libs/mailer.js";
 import { createMediaStore } from "./libs/mediaStore.js";
-
-export const systemClock = { now: () => new Date() };
-
-const blame = (setting) => (cause) => {
-  throw new Error(`${setting}: ${cause.message || cause.code}`, { cause });
-};
+import { blame } from "./settings.js";
 
 /** Migrates the database and builds the whole server from its settings. Closing it ends it all. */
 export async function createServer(settings, { clock = systemClock, ...options } = {}) {

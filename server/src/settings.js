@@ -32,6 +32,11 @@ const schema = z.object({
   TRUST_PROXY: proxies.optional(),
 });
 
+/** Gives a handler that throws an error again, under the name of the setting behind it. */
+export const blame = (setting) => (cause) => {
+  throw new Error(`${setting}: ${cause.message || cause.code}`, { cause });
+};
+
 /** Reads the server's settings from the environment, or throws an error that names each wrong one. */
 export function readSettings(environment) {
   const given = Object.keys(schema.shape).map((name) => [

@@ -1,7 +1,8 @@
 import { createServer as createSocketServer } from "node:net";
 import { once } from "node:events";
+import { systemClock } from "@oranota/server/src/libs/clock.js";
 import { createPool } from "@oranota/server/src/libs/database.js";
-import { createServer, systemClock } from "@oranota/server/src/server.js";
+import { createServer } from "@oranota/server/src/server.js";
 import { readSettings } from "@oranota/server/src/settings.js";
 import { createThrowawayDatabase } from "./database.js";
 import { scratchFolder } from "./folders.js";

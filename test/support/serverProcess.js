@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
 import { createPool } from "@oranota/server/src/libs/database.js";
-import { systemClock } from "@oranota/server/src/server.js";
+import { systemClock } from "@oranota/server/src/libs/clock.js";
 import { createThrowawayDatabase } from "./database.js";
 import { scratchFolder } from "./folders.js";
 import { freePort } from "./server.js";

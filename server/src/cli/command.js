@@ -1,7 +1,8 @@
 import { parseArgs } from "node:util";
 import { checkForm, Refusal, translator } from "@oranota/domain";
+import { systemClock } from "../libs/clock.js";
 import { createPool, migrate } from "../libs/database.js";
-import { readSettings } from "../settings.js";
+import { blame, readSettings } from "../settings.js";
 
 const english = translator("en");
 
@@ -27,12 +28,10 @@ export async function runCommand({ usage, schema, work }) {
     const options = readOptions(schema, usage);
     const { databaseUrl, publicUrl } = readSettings(process.env);
     pool = createPool(databaseUrl);
-    await migrate(pool);
-    console.log(await work({ pool, publicUrl, clock: { now: () => new Date() } }, options));
+    await migrate(pool).catch(blame("DATABASE_URL"));
+    console.log(await work({ pool, publicUrl, clock: systemClock }, options));
   } catch (error) {
-    console.error(
-      error instanceof Refusal ? english(`errors.${error.code}`) : error.message || error.code,
-    );
+    console.error(error instanceof Refusal ? english(`errors.${error.code}`) : error.message);
     process.exitCode = 1;
   } finally {
     await pool?.end();

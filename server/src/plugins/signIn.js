@@ -2,6 +2,9 @@ import { Refusal } from "@oranota/domain";
 import fastifyPlugin from "fastify-plugin";
 import { findUserByAccessToken } from "../features/auth/queries.js";
 
+/** The options of a route that only an admin may call. */
+export const forAdmins = (schema) => ({ config: { access: "admin" }, schema });
+
 /** Every route needs a signed-in user, unless its `config.access` says "public" or "admin". */
 export default fastifyPlugin(async (app, { pool, clock }) => {
   app.decorateRequest("user", null);

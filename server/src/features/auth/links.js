@@ -1,7 +1,8 @@
 // Links that set a password: an "invitation", or the "reset" that answers "Forgot password".
 import { DAY_MS, pickLanguage, Refusal, translator } from "@oranota/domain";
 import { transaction } from "../../libs/database.js";
-import { later, randomToken } from "../../libs/tokens.js";
+import { later } from "../../libs/clock.js";
+import { randomToken } from "../../libs/tokens.js";
 import { findUser } from "../users/queries.js";
 import {
   countLinksExpiring,

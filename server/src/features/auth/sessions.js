@@ -1,5 +1,6 @@
 import { DAY_MS, Refusal } from "@oranota/domain";
-import { later, randomToken } from "../../libs/tokens.js";
+import { later } from "../../libs/clock.js";
+import { randomToken } from "../../libs/tokens.js";
 import { findUser } from "../users/queries.js";
 import { insertSession, renewSession } from "./queries.js";
 

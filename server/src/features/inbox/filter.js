@@ -1,6 +1,7 @@
 // The inbox, the exports and the statistics all choose their reports here, which is why they agree.
 import { dateField, idField } from "@oranota/domain";
 import { z } from "zod";
+import { forAdmins } from "../../plugins/signIn.js";
 
 const filterSchema = z.object({
   from: dateField.optional(),
@@ -10,11 +11,15 @@ const filterSchema = z.object({
   status: z.enum(["submitted", "reviewed"]).optional(),
 });
 
-/** The options of an office route that takes the filter, and `fields` beside it. */
-export const filtered = (fields = {}) => ({
-  config: { access: "admin" },
-  schema: { querystring: filterSchema.extend(fields) },
+// An empty export would pass for a month without work.
+const inOrder = z.refine(({ from, to }) => !(from > to), {
+  error: "END_BEFORE_START",
+  path: ["to"],
 });
+
+/** The options of an office route that takes the filter, and `fields` beside it. */
+export const filtered = (fields = {}) =>
+  forAdmins({ querystring: filterSchema.extend(fields).check(inOrder) });
 
 const COMPARISONS = {
   from: "r.date >=",

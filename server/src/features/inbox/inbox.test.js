@@ -45,8 +45,22 @@ test("the inbox holds whole reports, and only those that its own firm has receiv
 
   assert.deepEqual(await wholeInbox(admin), [report]);
   assert.deepEqual(await wholeInbox(other.admin, `userId=${worker.id}`), []);
-  assert.equal(await refusalOf(admin.call("GET", "/admin/reports?status=draft")), "INVALID_INPUT");
-  assert.equal(await refusalOf(admin.call("GET", "/admin/reports?to=2027-02-30")), "INVALID_INPUT");
+  for (const query of ["status=draft", "to=2027-02-30", "from=2027-03-31&to=2027-03-01"])
+    assert.equal(await refusalOf(admin.call("GET", `/admin/reports?${query}`)), "INVALID_INPUT");
+});
+
+test("blank filters, and the type of a body that is not there, do no harm", async () => {
+  const { admin, worker, project } = await createFirm(server);
+  const report = await submitReport(worker, project.id);
+  assert.deepEqual(await wholeInbox(admin, "from=&to=&userId=&status=&cursor="), [report]);
+
+  for (const type of ["application/json", "application/x-www-form-urlencoded"]) {
+    const answer = await fetch(`${server.url}/reports/${report.id}/review`, {
+      method: "POST",
+      headers: { authorization: `Bearer ${admin.accessToken}`, "content-type": type },
+    });
+    assert.equal((await answer.json()).status, "reviewed");
+  }
 });
 
 test("paging shows each report once, newest first, while others arrive and are reviewed", async () => {
@@ -67,14 +81,15 @@ test("paging shows each report once, newest first, while others arrive and are r
   assert.deepEqual(paged, before);
 });
 
-test("the filters offer archived projects and deactivated workers too", async () => {
+test("the filters offer archived projects and deactivated workers too, by alphabet", async () => {
   const { admin, worker, project } = await createFirm(server);
   await admin.must("PATCH", `/projects/${project.id}`, { status: "archived" });
   await admin.must("PATCH", `/users/${worker.id}`, { active: false });
+  await admin.must("PATCH", "/me", { displayName: "Éva Berger" });
   assert.deepEqual(await admin.must("GET", "/admin/filters"), {
     projects: [{ id: project.id, name: "Heating plant", number: "P-104", status: "archived" }],
     users: [
-      { id: admin.id, displayName: "Anna Berger", active: true },
+      { id: admin.id, displayName: "Éva Berger", active: true },
       { id: worker.id, displayName: "Jan Kowal", active: false },
     ],
   });
@@ -176,6 +191,7 @@ test("inbox, both CSVs and statistics agree to the minute on random reports and 
 
   const filters = fc
     .record({ ...fields, from: dates, to: dates })
+    .filter(({ from, to }) => from <= to)
     .chain((full) => fc.subarray(Object.entries(full)).map(Object.fromEntries));
   await fc.assert(fc.asyncProperty(filters, agree), { seed: 25, numRuns: 50, examples: [[{}]] });
 });

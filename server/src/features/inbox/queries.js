@@ -33,10 +33,10 @@ export const findFilterChoices = (db, orgId) =>
     db,
     `SELECT array_to_json(array(
        SELECT json_build_object('id', id, 'name', name, 'number', number, 'status', status)
-       FROM projects WHERE org_id = $1 ORDER BY lower(name), id
+       FROM projects WHERE org_id = $1 ORDER BY id
      )) AS projects, array_to_json(array(
        SELECT json_build_object('id', id, 'displayName', display_name, 'active', active)
-       FROM users WHERE org_id = $1 ORDER BY lower(display_name), id
+       FROM users WHERE org_id = $1 ORDER BY id
      )) AS users`,
     [orgId],
   );

@@ -1,6 +1,6 @@
 import { domainToASCII } from "node:url";
 import { cleanText, translator } from "@oranota/domain";
-import { later } from "../../libs/tokens.js";
+import { later } from "../../libs/clock.js";
 
 export const RETRY_WAITS_MS = [10, 30, 120, 600, 1800, 3600].map((seconds) => seconds * 1000);
 const REPLY_LENGTH = 300;

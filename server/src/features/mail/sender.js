@@ -1,6 +1,6 @@
 // Sends what waits in `dispatches`, one mail at a time. Any number of servers may do so at once.
 import { setTimeout as sleep } from "node:timers/promises";
-import { later } from "../../libs/tokens.js";
+import { later } from "../../libs/clock.js";
 import { printedFiles } from "../print/pictures.js";
 import { amendReport } from "../reports/amend.js";
 import { presentReport } from "../reports/present.js";

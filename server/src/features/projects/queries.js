@@ -61,9 +61,7 @@ export async function listVisibleIds(db, user) {
 }
 
 export const findProjectOrigin = (db, id) =>
-  firstRow(db, `SELECT org_id AS "orgId", created_by AS "createdBy" FROM projects WHERE id = $1`, [
-    id,
-  ]);
+  firstRow(db, `SELECT created_by AS "createdBy" FROM projects WHERE id = $1`, [id]);
 
 export const insertProject = (db, user, id, project, position, now) =>
   db.query(

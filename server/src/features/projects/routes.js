@@ -1,12 +1,12 @@
 import { idField, LIMITS, projectChangeSchema, projectSchema, textField } from "@oranota/domain";
 import { z } from "zod";
+import { readPage } from "../../libs/lists.js";
 import { idParams, sinceQuery } from "../../libs/params.js";
+import { forAdmins } from "../../plugins/signIn.js";
 import { visibleProject } from "./access.js";
 import { createProject, editProject } from "./changes.js";
 import { pullProjects } from "./pull.js";
 import { listProjects } from "./queries.js";
-
-const PAGE_ROWS = 50;
 
 const listQuery = z.object({
   search: textField(LIMITS.address).default(""),
@@ -19,15 +19,12 @@ export default async function projectRoutes(app, services) {
     pullProjects(services, user, query.since),
   );
 
-  app.get(
-    "/admin/projects",
-    { config: { access: "admin" }, schema: { querystring: listQuery } },
-    async ({ user, query }) => {
-      const found = await listProjects(services.pool, user.orgId, query, PAGE_ROWS + 1);
-      const projects = found.slice(0, PAGE_ROWS);
-      return { projects, nextCursor: found.length > PAGE_ROWS ? projects.at(-1).id : null };
-    },
-  );
+  app.get("/admin/projects", forAdmins({ querystring: listQuery }), async ({ user, query }) => {
+    const { page, nextCursor } = await readPage((limit) =>
+      listProjects(services.pool, user.orgId, query, limit),
+    );
+    return { projects: page, nextCursor };
+  });
 
   app.get("/projects/:id", { schema: { params: idParams } }, ({ user, params }) =>
     visibleProject(services.pool, user, params.id),
@@ -41,7 +38,7 @@ export default async function projectRoutes(app, services) {
 
   app.patch(
     "/projects/:id",
-    { config: { access: "admin" }, schema: { params: idParams, body: projectChangeSchema } },
+    forAdmins({ params: idParams, body: projectChangeSchema }),
     ({ user, params, body }) => editProject(services, user, params.id, body),
   );
 }

@@ -2,6 +2,7 @@ import { historyField, isHandedIn, Refusal, reportSchema, TRANSFER } from "@oran
 import { z } from "zod";
 import { idParams, sinceQuery } from "../../libs/params.js";
 import { checked } from "../../plugins/refusals.js";
+import { forAdmins } from "../../plugins/signIn.js";
 import { readableReport } from "./access.js";
 import { amendReport } from "./amend.js";
 import { presentReport } from "./present.js";
@@ -45,16 +46,12 @@ export default async function reportRoutes(app, services) {
 
   app.delete("/reports/:id", byId, (request, reply) => write(request, reply, deletionOf(request)));
 
-  app.post(
-    "/reports/:id/review",
-    { ...byId, config: { access: "admin" } },
-    async ({ user, params }) => {
-      const row = await readableReport(pool, user, params.id);
-      if (!isHandedIn(row)) throw new Refusal("REPORT_NOT_SUBMITTED");
-      return presentReport(
-        services,
-        await amendReport(services, row, (db) => markReviewed(db, row.id)),
-      );
-    },
-  );
+  app.post("/reports/:id/review", forAdmins(byId.schema), async ({ user, params }) => {
+    const row = await readableReport(pool, user, params.id);
+    if (!isHandedIn(row)) throw new Refusal("REPORT_NOT_SUBMITTED");
+    return presentReport(
+      services,
+      await amendReport(services, row, (db) => markReviewed(db, row.id)),
+    );
+  });
 }

@@ -1,11 +1,11 @@
 import { inviteUserSchema, profileSchema, userChangeSchema } from "@oranota/domain";
 import { z } from "zod";
+import { alphabetically } from "../../libs/lists.js";
 import { idParams } from "../../libs/params.js";
+import { forAdmins } from "../../plugins/signIn.js";
 import { changeUser } from "./changes.js";
 import { inviteAgain, inviteUser, mailInvitation } from "./invitations.js";
 import { findUser, listUsers, updateUser } from "./queries.js";
-
-const forAdmins = (schema) => ({ config: { access: "admin" }, schema });
 
 export default async function userRoutes(app, services) {
   const { pool } = services;
@@ -17,9 +17,7 @@ export default async function userRoutes(app, services) {
 
   app.get("/users", forAdmins(), async ({ user }) => {
     const users = await listUsers(pool, user.orgId);
-    // The database's collation may put Łukasz and Özlem after Z.
-    const { compare } = new Intl.Collator(user.orgLanguage);
-    return { users: users.sort((a, b) => compare(a.displayName, b.displayName)) };
+    return { users: alphabetically(users, "displayName", user.orgLanguage) };
   });
 
   app.post("/users", forAdmins({ body: inviteUserSchema }), async ({ user, body, log }) => {

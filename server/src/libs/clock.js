@@ -1,0 +1,3 @@
+export const systemClock = { now: () => new Date() };
+
+export const later = (now, milliseconds) => new Date(now.getTime() + milliseconds);
