@@ -50,7 +50,11 @@ export function createSyncEngine(context) {
   async function askForNews() {
     planPull();
     try {
-      const news = await pull(context);
+      const news = await pull(context).catch((error) => {
+        // One dropped connection does not make a working link a dead one.
+        if (error.code !== "NO_CONNECTION" || state.get().connection !== "online") throw error;
+        return pull(context);
+      });
       const { connection, problem } = state.get();
       if (connection !== "online" || problem) ask({ restart: true });
       state.set({ connection: "online", problem: null });

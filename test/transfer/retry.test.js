@@ -102,6 +102,15 @@ for (const [name, answer] of [
   });
 }
 
+test("one dropped pull does not stop the engine", async (t) => {
+  const { phone, worker, addProject } = await setUp(t);
+  await addProject({ name: "Roof repair" }, [worker]);
+  phone.gateway.on(/^GET \/projects/, CUT, 1);
+  await phone.wait(30 * SECOND);
+  assert.equal(phone.workspace.sync.state.get().connection, "online");
+  assert.equal((await phone.workspace.projects.list()).length, 2);
+});
+
 test("Captive portal: nothing is synced or failed, projects stay, and nobody is signed out", async (t) => {
   const { phone, project, worker } = await setUp(t);
   const deleted = await writeDraft(phone.workspace, project.id);
