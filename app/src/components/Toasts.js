@@ -1,17 +1,33 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
-import { size } from "../assets/theme";
-import Note from "./Note";
+import { colors, radius, size, space, tones } from "../assets/theme";
+import Icon from "./Icon";
 import { AboveOverlays } from "./Overlay";
-
-const LOOKS = {
-  success: ({ text1 }) => <Note tone="good" text={text1} style={styles.toast} />,
-  error: ({ text1 }) => <Note tone="failed" text={text1} style={styles.toast} />,
-};
+import Text from "./Text";
 
 const CLEAR_OF_HEADER = 72;
 const CLEAR_OF_BUTTONS = 156;
+
+// Dark, so that it cannot be taken for a note of the screen beneath.
+const Message = ({ text, icon, role, backgroundColor }) =>
+  text ? (
+    <View role={role} aria-live="polite" style={[styles.toast, { backgroundColor }]}>
+      <Icon name={icon} color={colors.card} />
+      <Text color={colors.card} style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  ) : null;
+
+const LOOKS = {
+  success: ({ text1 }) => (
+    <Message text={text1} icon="checkmark-circle" role="status" backgroundColor={colors.text} />
+  ),
+  error: ({ text1 }) => (
+    <Message text={text1} icon="alert-circle" role="alert" backgroundColor={tones.failed.text} />
+  ),
+};
 
 const Toasts = () => {
   const { top, bottom } = useSafeAreaInsets();
@@ -30,11 +46,14 @@ const Toasts = () => {
 export default Toasts;
 
 const styles = StyleSheet.create({
-  // Taps go through to what lies beneath.
   toast: {
+    flexDirection: "row",
+    gap: space.sm,
     width: "92%",
     maxWidth: size.dialog,
-    boxShadow: "0 4px 16px rgba(28, 25, 23, 0.2)",
+    padding: space.md,
+    borderRadius: radius.field,
     pointerEvents: "none",
   },
+  text: { flex: 1 },
 });

@@ -1,9 +1,10 @@
+import { Keyboard } from "react-native";
 import Toast from "react-native-toast-message";
 import errorText from "./errorText";
 
-export const showResult = (text) =>
-  Toast.show({ type: "success", text1: text, position: "bottom", visibilityTime: 3000 });
+const show = (type, text1, visibilityTime) =>
+  Toast.show({ type, text1, visibilityTime, position: Keyboard.isVisible() ? "top" : "bottom" });
 
-// At the top, where no keyboard can cover it.
-export const showError = (error) =>
-  Toast.show({ type: "error", text1: errorText(error), visibilityTime: 8000 });
+export const showResult = (text) => show("success", text, 3000);
+
+export const showError = (error) => show("error", errorText(error), 6000);

@@ -29,10 +29,6 @@ const useForm = (schema, initialValues) => {
       setProblems(found);
       return value;
     },
-    reset() {
-      setChanges({});
-      setProblems({});
-    },
   };
 };
 
