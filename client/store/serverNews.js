@@ -1,6 +1,6 @@
 // What the device makes of the server's version of a report: `copy` below, which may be a deletion.
 import { descendsFrom, isConflict, outcomeOfWrite, reportContentSchema } from "@oranota/domain";
-import { failQueuedMails, writeMail } from "./mails.js";
+import { failQueuedMails, listMails, writeMail } from "./mails.js";
 import { addNotice } from "./notices.js";
 import { findReportRow, insertReportRow, writeContent } from "./reportRows.js";
 
@@ -66,8 +66,18 @@ export function noteFiles(tx, reportId, attachments) {
 export const expectInPull = (tx, id, stamp) =>
   tx.run("UPDATE reports SET unverified = 1 WHERE id = ? AND stamp IS NOT ?", [id, stamp]);
 
+/** A mail often fails long after its report was closed, where nobody would look again. */
+async function tellOfFailedMails(tx, reportId, emails) {
+  const failedIds = emails.filter(({ state }) => state === "failed").map(({ id }) => id);
+  if (failedIds.length === 0) return;
+  const known = await listMails(tx, reportId);
+  if (known.some(({ id, state }) => state === "queued" && failedIds.includes(id)))
+    await addNotice(tx, "mail.failedLater", reportId);
+}
+
 async function noteFilesAndMails(tx, { id, attachments = [], emails = [] }, isKnown) {
   if (isKnown) {
+    await tellOfFailedMails(tx, id, emails);
     await tx.run("UPDATE files SET server_state = NULL, received_bytes = 0 WHERE report_id = ?", [
       id,
     ]);

@@ -65,6 +65,7 @@ test("Retry sends nobody a mail twice, and a refused address can be corrected fi
   await see(page, "a new e-mail could arrive twice");
   await button(page, "Retry").click();
   await hear(page, "Not sent to: tpyo@example.org");
+  await see(page, "An e-mail did not go out to all of its recipients.");
   assert.equal(ids[1], ids[0]);
 
   await button(page, "Retry").click();
