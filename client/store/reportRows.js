@@ -16,11 +16,13 @@ export const insertReportRow = (tx, id, createdAt) =>
 async function listFiles(tx, folder, reportId, attachments) {
   const rows = await tx.all("SELECT id FROM files WHERE report_id = ? AND listed", [reportId]);
   const missingFrom = (others) => (file) => !others.some(({ id }) => id === file.id);
-  for (const { id, kind, sizeBytes } of attachments.filter(missingFrom(rows))) {
+  const added = attachments.filter(missingFrom(rows));
+  if (added.length > 0) {
     await tx.run(
-      `INSERT INTO files (report_id, id, kind, size_bytes) VALUES (?, ?, ?, ?)
+      `INSERT INTO files (report_id, id, kind, size_bytes)
+       SELECT ?, value ->> 'id', value ->> 'kind', value ->> 'sizeBytes' FROM json_each(?) WHERE true
        ON CONFLICT DO UPDATE SET listed = 1, spare_since = NULL`,
-      [reportId, id, kind, sizeBytes],
+      [reportId, JSON.stringify(added)],
     );
   }
   for (const { id } of rows.filter(missingFrom(attachments))) {

@@ -12,7 +12,8 @@ const SUMMARY = `r.id, r.date, r.type, r.status, r.total_minutes AS totalMinutes
 const FROM = "FROM reports r LEFT JOIN projects p ON p.id = r.project_id";
 
 const WAITING = `SELECT coalesce(o.report_id, o.id) AS id, max(s.item IS NOT NULL AND s.wait_ms IS NULL) AS failed
-  FROM outbox o LEFT JOIN setbacks s USING (item) GROUP BY 1`;
+  FROM outbox o LEFT JOIN setbacks s USING (item)
+  WHERE coalesce(o.report_id, o.id) IN (SELECT value FROM json_each(?)) GROUP BY 1`;
 
 const FILES = `SELECT f.id, f.path AS localPath, f.mime_type AS mimeType, f.received_bytes AS receivedBytes,
     coalesce(f.server_state, 'pending') AS uploadState
@@ -21,7 +22,9 @@ const FILES = `SELECT f.id, f.path AS localPath, f.mime_type AS mimeType, f.rece
 export function createReportViews({ db, isLocalOnly }) {
   /** Adds `syncState`: "synced", "pending", "failed", or "local" for what stays on the device. */
   async function withSyncState(reader, reports) {
-    const waiting = new Map((await reader.all(WAITING)).map(({ id, failed }) => [id, failed]));
+    const ids = JSON.stringify(reports.flatMap(({ id, projectId }) => [id, projectId]));
+    const rows = isLocalOnly ? [] : await reader.all(WAITING, [ids]);
+    const waiting = new Map(rows.map(({ id, failed }) => [id, failed]));
     function syncStateOf({ id, projectId, date, touched = true }) {
       if (isLocalOnly || !touched || !projectId || !date) return "local";
       if (!waiting.has(id)) return "synced";

@@ -12,12 +12,24 @@ export async function openDatabaseAsync(name) {
   const db = new globalThis.host.sqlite.Database(path);
   db.exec("PRAGMA locking_mode = EXCLUSIVE; PRAGMA foreign_keys = OFF");
 
+  const rowsOf = (source) => Array.from(source, (row) => ({ ...row }));
   const bound = (values = []) => values.map((value) => value ?? null);
+
+  // As in the library, executing takes one step, and the statement runs on until all rows are read.
+  const asLibraryStatement = (statement) => ({
+    async executeAsync(values) {
+      await later();
+      const rows = statement.iterate(bound(values));
+      const { done, value } = rows.next();
+      return { getAllAsync: () => later().then(() => rowsOf(done ? [] : [value, ...rows])) };
+    },
+    finalizeAsync: () => later().then(() => statement.finalize()),
+  });
+
   return {
     execAsync: (sql) => later().then(() => db.exec(sql)),
-    runAsync: (sql, values) => later().then(() => db.run(sql, bound(values))),
-    getAllAsync: (sql, values) =>
-      later().then(() => Array.from(db.all(sql, bound(values)), (row) => ({ ...row }))),
+    prepareAsync: (sql) => later().then(() => asLibraryStatement(db.prepare(sql))),
+    getAllAsync: (sql, values) => later().then(() => rowsOf(db.all(sql, bound(values)))),
     closeAsync: () => later().then(() => db.close()),
   };
 }
