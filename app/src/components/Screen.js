@@ -53,6 +53,7 @@ const Screen = ({
         <View style={styles.fill}>{children}</View>
       ) : (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, width]}
         >
