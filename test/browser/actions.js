@@ -115,6 +115,6 @@ export async function submit(page) {
 /** Takes the network away and gives it back, which starts a sync. */
 export async function reconnect(page) {
   await page.context().setOffline(true);
-  await page.waitForFunction("!navigator.onLine");
+  await page.waitForFunction(() => !navigator.onLine);
   await page.context().setOffline(false);
 }
