@@ -114,8 +114,31 @@ test("the filter lives in the address, over pages, a reload and Back", async (t)
   await page.goto("/app/office/inbox?from=2027-02-30&to=soon&userId=7&status=draft&open=x");
   await see(page, "51 reports");
   await page.goto(`/app/office/inbox?projectId=${randomUUID()}`);
+  await button(page, "Show reviewed reports too").click();
   await button(page, "Show all reports").click();
   await see(page, "51 reports");
+});
+
+test("a month is reviewed by keyboard, and stays chosen when nothing is left", async (t) => {
+  const { admin, worker, project } = await createFirm(site.server);
+  for (const date of ["2027-02-25", "2027-02-26", "2027-03-01"])
+    await submitReport(worker, project.id, { date });
+  const page = await openOffice(t, site, admin);
+  await page.goto("/app/office/inbox?from=2027-02-01&to=2027-02-28");
+  const focused = (locator) => locator.and(page.locator(":focus"));
+
+  await listed(page, "26/02/2027").focus();
+  for (const day of ["26/02/2027", "25/02/2027"]) {
+    await focused(listed(page, day)).press("Enter");
+    await button(page, "Mark as reviewed").waitFor();
+    await page.keyboard.press("Tab");
+    await focused(button(page, "Close")).waitFor();
+    await button(page, "Mark as reviewed").press("Enter");
+    await focused(button(page, "Done")).press("Enter");
+  }
+
+  await button(page, "Show reviewed reports too").click();
+  await see(page, "2 reports · 17 h 0 min");
 });
 
 test("the inbox shows files on their way, and their arrival without being asked", async (t) => {

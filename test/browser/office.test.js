@@ -78,6 +78,9 @@ test("a project whose answer is lost keeps what was typed, and is created once",
   await see(dialog(page), "There is no connection to the server.");
   await page.keyboard.press("Escape");
   await button(page, "Keep editing").click();
+  await page.goBack();
+  await button(page, "Export").click({ trial: true });
+  await page.goForward();
   await field(page, "Project name").fill("Roof");
   await button(page, "Save").click();
   await button(page, "Archive").waitFor();

@@ -1,6 +1,8 @@
+import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 import { colors, radius, size, space, tones } from "../assets/theme";
+import catchFocus from "./catchFocus";
 import Icon from "./Icon";
 import Spinner from "./Spinner";
 import Text from "./Text";
@@ -23,8 +25,11 @@ const Button = ({
   ...props
 }) => {
   const { text, tint } = disabled ? tones.neutral : LOOKS[look];
+  const pill = useRef(null);
+  useEffect(() => (isBusy ? () => catchFocus(pill.current) : undefined), [isBusy]);
   return (
     <TouchableRipple
+      ref={pill}
       role="button"
       borderless
       disabled={disabled || isBusy}

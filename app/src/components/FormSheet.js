@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import useLeaveGuard from "../hooks/useLeaveGuard";
 import Button from "./Button";
 import Note from "./Note";
@@ -6,9 +7,19 @@ import Sheet from "./Sheet";
 
 /**
  * A sheet that sends a `useForm` through the mutation `saving`. If that fails it says why, and keeps
- * what was typed. `children(field)` gets the form's `field`, with Enter to send.
+ * what was typed. `children(field)` gets the form's `field`, with Enter to send. `refusedFields`
+ * names the field beside which a refusal shows, by its code.
  */
-const FormSheet = ({ form, saving, saveLabel, onClose, onSaved = onClose, children, ...sheet }) => {
+const FormSheet = ({
+  form,
+  saving,
+  saveLabel,
+  refusedFields = {},
+  onClose,
+  onSaved = onClose,
+  children,
+  ...sheet
+}) => {
   const { t } = useTranslation();
   const { guard, release } = useLeaveGuard(form.isDirty);
 
@@ -20,6 +31,8 @@ const FormSheet = ({ form, saving, saveLabel, onClose, onSaved = onClose, childr
         release();
         onSaved(answer);
       },
+      onError: (error) =>
+        refusedFields[error.code] && form.setProblem(refusedFields[error.code], error),
     });
   }
 
@@ -28,8 +41,12 @@ const FormSheet = ({ form, saving, saveLabel, onClose, onSaved = onClose, childr
 
   return (
     <Sheet onClose={close} {...sheet}>
-      {children((name) => ({ ...form.field(name), onSubmitEditing: save }))}
-      <Note error={saving.error} />
+      {children((name) => ({
+        ...form.field(name),
+        onSubmitEditing: save,
+        blurOnSubmit: Platform.OS !== "web",
+      }))}
+      {!refusedFields[saving.error?.code] && <Note error={saving.error} />}
       <Button
         look="main"
         label={saveLabel ?? t("common.save")}

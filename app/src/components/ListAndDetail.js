@@ -1,6 +1,7 @@
 import { useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { colors, space } from "../assets/theme";
+import useDetailFocus from "../hooks/useDetailFocus";
 import useIsWide from "../hooks/useIsWide";
 
 /**
@@ -11,6 +12,7 @@ import useIsWide from "../hooks/useIsWide";
 const ListAndDetail = ({ filters, pageNumber, detail, children }) => {
   const isWide = useIsWide();
   const list = useRef(null);
+  const pane = useDetailFocus(detail?.key);
   useEffect(() => void list.current.scrollTo({ y: 0, animated: false }), [pageNumber]);
 
   return (
@@ -26,7 +28,11 @@ const ListAndDetail = ({ filters, pageNumber, detail, children }) => {
           {!isWide && filters}
           {children}
         </ScrollView>
-        {detail}
+        {detail && (
+          <View ref={pane} tabIndex={-1} style={styles.pane}>
+            {detail}
+          </View>
+        )}
       </View>
     </>
   );
@@ -42,6 +48,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
   },
   panes: { flex: 1, flexDirection: "row" },
+  pane: { flex: 1, outlineWidth: 0, outlineStyle: "solid" },
   hidden: { display: "none" },
   fill: { flex: 1 },
   list: { flexGrow: 1, gap: space.md, padding: space.lg },

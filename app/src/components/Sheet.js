@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -22,6 +23,10 @@ const Background = ({ style }) => <View style={[style, styles.background]} />;
 const Sheet = ({ title, isTall = false, onClose, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  // A browser's Back may leave the screen beneath it. The sheet then waits there.
+  if (!useIsFocused()) return null;
+
   const head = (
     <View style={styles.head}>
       <Text kind="title" role="heading" aria-level={2} style={styles.title}>
@@ -31,7 +36,7 @@ const Sheet = ({ title, isTall = false, onClose, children }) => {
     </View>
   );
 
-  if (useIsWide())
+  if (isWide)
     return (
       <Dialog label={title} isTall={isTall} onClose={onClose}>
         {head}

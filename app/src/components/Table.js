@@ -67,13 +67,13 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    gap: space.md,
+    gap: space.lg,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     outlineOffset: -2,
   },
   line: { minHeight: size.target, borderTopWidth: 1, borderColor: colors.hairline },
-  open: { backgroundColor: colors.tint },
+  open: { backgroundColor: colors.page, boxShadow: `inset 4px 0 0 ${colors.accent}` },
   start: { gap: 2 },
   end: { gap: 2, alignItems: "flex-end" },
 });

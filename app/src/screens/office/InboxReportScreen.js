@@ -6,6 +6,7 @@ import { ReceiptCard, ReviewActions, useInboxReport } from "../../features/inbox
 import { PhotoGallery } from "../../features/photos";
 import { SignatureCard } from "../../features/signature";
 import { VoiceNotes } from "../../features/voice";
+import useGoBack from "../../hooks/useGoBack";
 
 /** `Frame` is `Screen`, or the pane beside the inbox. */
 export const InboxReport = ({ id, Frame, onClose }) => {
@@ -14,7 +15,7 @@ export const InboxReport = ({ id, Frame, onClose }) => {
   return (
     <Frame
       title={t("inbox.report")}
-      footer={page.data && <ReviewActions report={page.data} />}
+      footer={page.data && <ReviewActions report={page.data} onDone={onClose} />}
       onClose={onClose}
     >
       <OfficePage page={page}>
@@ -32,6 +33,8 @@ export const InboxReport = ({ id, Frame, onClose }) => {
   );
 };
 
-const InboxReportScreen = ({ route }) => <InboxReport id={route.params.id} Frame={Screen} />;
+const InboxReportScreen = ({ route }) => (
+  <InboxReport id={route.params.id} Frame={Screen} onClose={useGoBack()} />
+);
 
 export default InboxReportScreen;

@@ -11,12 +11,20 @@ import Totals from "./Totals";
 
 const NoReports = ({ filter: { status, ...scope }, onFilter }) => {
   const { t } = useTranslation();
-  const reason = Object.values(scope).some(Boolean) || status === "reviewed" ? "filtered" : status;
-  return (
-    <NothingHere icon="file-tray-outline" text={t(`inbox.empty.${reason}`)}>
-      {reason !== "all" && (
-        <Button label={t("inbox.showAll")} onPress={() => onFilter(NO_FILTER)} />
-      )}
+  const isNarrowed = status === "reviewed" || Object.values(scope).some(Boolean);
+  return status === "submitted" ? (
+    <NothingHere
+      icon="checkmark-done"
+      text={t(isNarrowed ? "inbox.empty.noneToReview" : "inbox.empty.submitted")}
+    >
+      <Button label={t("inbox.showReviewed")} onPress={() => onFilter({ status: "all" })} />
+    </NothingHere>
+  ) : (
+    <NothingHere
+      icon="file-tray-outline"
+      text={t(isNarrowed ? "inbox.empty.filtered" : "inbox.empty.all")}
+    >
+      {isNarrowed && <Button label={t("inbox.showAll")} onPress={() => onFilter(NO_FILTER)} />}
     </NothingHere>
   );
 };

@@ -60,7 +60,7 @@ const InboxRows = ({ reports, openId, onOpen }) => {
     },
     {
       title: t("common.field.project"),
-      flex: 5,
+      flex: 6,
       render: (report) => (
         <Row isSpread>
           {project(report)}

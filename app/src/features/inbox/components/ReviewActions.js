@@ -4,7 +4,7 @@ import ButtonRow from "../../../components/ButtonRow";
 import usePrintReport from "../hooks/usePrintReport";
 import useReviewReport from "../hooks/useReviewReport";
 
-const ReviewActions = ({ report }) => {
+const ReviewActions = ({ report, onDone }) => {
   const { t } = useTranslation();
   const print = usePrintReport();
   const review = useReviewReport();
@@ -16,13 +16,15 @@ const ReviewActions = ({ report }) => {
         isBusy={print.isPending}
         onPress={() => print.mutate(report)}
       />
-      {report.status === "submitted" && (
+      {report.status === "submitted" ? (
         <Button
           look="main"
           label={t("inbox.markReviewed")}
           isBusy={review.isPending}
           onPress={() => review.mutate(report.id)}
         />
+      ) : (
+        <Button look="main" label={t("common.done")} onPress={onDone} />
       )}
     </ButtonRow>
   );

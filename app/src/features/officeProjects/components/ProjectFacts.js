@@ -1,11 +1,11 @@
+import { coordinatesOf } from "@oranota/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import Button from "../../../components/Button";
 import ButtonRow from "../../../components/ButtonRow";
 import Card from "../../../components/Card";
+import Fact from "../../../components/Fact";
 import Note from "../../../components/Note";
-import Text from "../../../components/Text";
 import useChangeProject from "../hooks/useChangeProject";
 import ProjectSheet from "./ProjectSheet";
 
@@ -20,21 +20,14 @@ const ProjectFacts = ({ project }) => {
   const [isEditing, setIsEditing] = useState(false);
   const archiving = useChangeProject(project.id);
   const isArchived = project.status === "archived";
-  const facts = [
-    [t("common.field.projectNumber"), project.number],
-    [t("common.field.customer"), project.customerName],
-    [t("common.field.address"), project.address],
-  ].filter(([, value]) => value);
 
   return (
     <Card title={project.name}>
       <Note text={isArchived && t("officeProjects.archivedNote")} />
-      {facts.map(([label, value]) => (
-        <View key={label}>
-          <Text kind="detail">{label}</Text>
-          <Text selectable>{value}</Text>
-        </View>
-      ))}
+      <Fact label={t("common.field.projectNumber")} text={project.number} />
+      <Fact label={t("common.field.customer")} text={project.customerName} />
+      <Fact label={t("common.field.address")} text={project.address} />
+      <Fact label={t("projects.position")} text={coordinatesOf(project)} />
       <Note error={archiving.error} />
       <ButtonRow>
         <Button label={t("common.edit")} icon="create-outline" onPress={() => setIsEditing(true)} />

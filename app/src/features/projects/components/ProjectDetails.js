@@ -3,18 +3,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../assets/theme";
 import Card from "../../../components/Card";
+import Fact from "../../../components/Fact";
 import Note from "../../../components/Note";
 import ProjectDocument from "../../../components/ProjectDocument";
 import Text from "../../../components/Text";
 import Contact from "./Contact";
-
-const Fact = ({ label, text }) =>
-  text ? (
-    <View>
-      <Text kind="detail">{label}</Text>
-      <Text selectable>{text}</Text>
-    </View>
-  ) : null;
 
 /** All that stands above a project's reports. */
 const ProjectDetails = ({ project }) => {

@@ -34,6 +34,7 @@ const InviteSheet = ({ onClose }) => {
       form={form}
       saving={inviting}
       saveLabel={t("users.sendInvitation")}
+      refusedFields={{ EMAIL_TAKEN: "email" }}
       onSaved={setInvitation}
       onClose={onClose}
     >

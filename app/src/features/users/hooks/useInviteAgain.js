@@ -4,7 +4,7 @@ import { inviteAgain } from "../api/usersApi";
 
 const useInviteAgain = (id) => {
   const { api } = useWorkspace();
-  return useMutation({ mutationFn: ({ mail }) => inviteAgain(api, id, { mail }) });
+  return useMutation({ mutationFn: (options) => inviteAgain(api, id, options) });
 };
 
 export default useInviteAgain;
