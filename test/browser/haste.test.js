@@ -1,7 +1,7 @@
 // A fitter who is quicker than the app.
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { button, see, signIn, siteForTests } from "../support/browser.js";
+import { button, field, see, signIn, siteForTests } from "../support/browser.js";
 import { createFirm } from "../support/firm.js";
 import { dialog, fillEntry, newReport, openAsFitter, row } from "./actions.js";
 
@@ -54,4 +54,25 @@ test("a new device does not claim to have nothing before the office has answered
 
   answer();
   await see(dialog(page, "Project"), "Heating plant");
+});
+
+test("on slow storage the pad opens with the last keystroke, so no stroke is wiped", async (t) => {
+  const { page } = await openAsFitter(site, t);
+  await newReport(page);
+  await fillEntry(page);
+  // SQLite runs in a worker.
+  await page.evaluate(() => {
+    const { prototype } = globalThis.Worker;
+    const { postMessage } = prototype;
+    prototype.postMessage = function (...message) {
+      setTimeout(() => postMessage.apply(this, message), 40);
+    };
+  });
+  await field(page, "Activity").fill("Pump replaced");
+  await button(page, "Sign").click();
+  const firstSight = await page.waitForFunction(() => {
+    const { innerText } = globalThis.document.body;
+    return innerText.includes("Please sign here") && innerText;
+  });
+  assert.match(await firstSight.jsonValue(), /Pump replaced/);
 });
