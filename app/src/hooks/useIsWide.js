@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 import { size } from "../assets/theme";
 
-const useIsWide = () => useWindowDimensions().width >= size.wide;
+const useIsWide = (from = size.wide) => useWindowDimensions().width >= from;
 
 export default useIsWide;

@@ -27,7 +27,15 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radius = { field: 12, card: 16, sheet: 24, pill: 999 };
 
-export const size = { target: 48, mainAction: 56, dialog: 480, form: 720, wide: 900, sideBar: 248 };
+export const size = {
+  target: 48,
+  mainAction: 56,
+  dialog: 480,
+  form: 720,
+  wide: 900,
+  roomy: 1150,
+  sideBar: 248,
+};
 
 export const type = {
   title: { fontSize: 22, lineHeight: 28, fontWeight: "800" },

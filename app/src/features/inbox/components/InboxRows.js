@@ -1,26 +1,24 @@
 import { referenceOf } from "@oranota/domain";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { size } from "../../../assets/theme";
 import Records from "../../../components/Records";
 import Row from "../../../components/Row";
 import Text from "../../../components/Text";
 import useFormats from "../../../hooks/useFormats";
+import useIsWide from "../../../hooks/useIsWide";
 import FileMarks from "./FileMarks";
 import ReviewBadge from "./ReviewBadge";
-
-const ROOMY_FROM = 1150;
 
 const InboxRows = ({ reports, openId, onOpen }) => {
   const { t } = useTranslation();
   const formats = useFormats();
-  const isRoomy = useWindowDimensions().width >= ROOMY_FROM;
+  const isRoomy = useIsWide(size.roomy);
 
   const hours = (report) => <Text kind="strong">{formats.duration(report.totalMinutes)}</Text>;
   const project = (report, ...facts) => (
-    <View>
-      <Text kind="strong" numberOfLines={2}>
-        {report.projectName}
-      </Text>
+    <View style={styles.project}>
+      <Text kind="strong">{report.projectName}</Text>
       {facts.length > 0 && <Text>{facts.join(" · ")}</Text>}
       <Text kind="detail">{`${t(`common.type.${report.type}`)} · ${referenceOf(report)}`}</Text>
     </View>
@@ -109,3 +107,5 @@ const InboxRows = ({ reports, openId, onOpen }) => {
 };
 
 export default InboxRows;
+
+const styles = StyleSheet.create({ project: { flexShrink: 1 } });

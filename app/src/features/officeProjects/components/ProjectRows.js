@@ -1,10 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { size } from "../../../assets/theme";
 import Records from "../../../components/Records";
 import Text from "../../../components/Text";
+import useIsWide from "../../../hooks/useIsWide";
 
 const ProjectRows = ({ projects, openId, onOpen }) => {
   const { t } = useTranslation();
+  const isRoomy = useIsWide(size.roomy) && !openId;
   const name = (project) => <Text kind="strong">{project.name}</Text>;
   const summary = (project) => (
     <View>
@@ -29,7 +32,7 @@ const ProjectRows = ({ projects, openId, onOpen }) => {
   return (
     <Records
       label={t("common.tabs.OfficeProjects")}
-      columns={openId ? [{ title: t("common.field.project"), render: summary }] : allColumns}
+      columns={isRoomy ? allColumns : [{ title: t("common.field.project"), render: summary }]}
       rows={projects}
       openId={openId}
       onOpen={({ id }) => onOpen(id)}

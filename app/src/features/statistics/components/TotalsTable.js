@@ -38,8 +38,8 @@ const TotalsTable = ({ statistics }) => {
   });
   const columns = [
     column(titles[by], ({ name }) => name),
-    by !== "byWeek" && column(t("common.tabs.Reports"), ({ count }) => formats.number(count), 72),
-    column(t("statistics.hours"), ({ minutes }) => formats.hours(minutes), 84),
+    by !== "byWeek" && column(t("common.tabs.Reports"), ({ count }) => formats.number(count), 64),
+    column(t("statistics.hours"), ({ minutes }) => formats.hours(minutes), 76),
   ].filter(Boolean);
 
   return (
