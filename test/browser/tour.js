@@ -113,6 +113,6 @@ export async function tourAsOffice(page, visit) {
 
   await visit("Users", tab(page, "Users"), "Administrator");
   await peek("Invite", button(page, "Invite"), "Send invitation");
-  await peek("User", listed(page, "Jan Kowal"), "Deactivate");
+  await peek("User", listed(page, "Fitter").first(), "Deactivate");
   await visit("Inbox", tab(page, "Inbox"), "Heating plant");
 }

@@ -3,17 +3,22 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import NothingHere from "../../../components/NothingHere";
+import Pager from "../../../components/Pager";
 import Records from "../../../components/Records";
 import Row from "../../../components/Row";
 import Text from "../../../components/Text";
 import UserBadge from "./UserBadge";
 import UserSheet from "./UserSheet";
 
-const UserList = ({ users, search }) => {
+const PAGE_SIZE = 50;
+
+const UserList = ({ users, search, paging }) => {
   const { t } = useTranslation();
   const [openId, setOpenId] = useState(null);
   const open = users.find(({ id }) => id === openId);
   const found = users.filter((user) => matchesSearch(search, [user.displayName, user.email]));
+  const start = paging.cursor ?? 0;
+  const end = start + PAGE_SIZE;
 
   const name = (user) => <Text kind="strong">{user.displayName}</Text>;
   const email = (user) => <Text kind="detail">{user.email}</Text>;
@@ -35,7 +40,7 @@ const UserList = ({ users, search }) => {
           { title: t("users.role"), width: 130, render: role },
           { title: t("common.field.status"), width: 130, render: state },
         ]}
-        rows={found}
+        rows={found.slice(start, end)}
         onOpen={({ id }) => setOpenId(id)}
         renderCard={(user) => (
           <>
@@ -50,6 +55,7 @@ const UserList = ({ users, search }) => {
           </>
         )}
       />
+      <Pager paging={paging} nextCursor={end < found.length && end} />
       {users.length === 1 && <NothingHere icon="people-outline" text={t("users.alone")} />}
       {open && <UserSheet user={open} onClose={() => setOpenId(null)} />}
     </>
