@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
@@ -15,6 +16,15 @@ const Obstacle = (props) => (
     <NothingHere {...props} />
   </SafeAreaView>
 );
+
+const Fault = ({ text, onRetry }) => {
+  const { t } = useTranslation();
+  return (
+    <Obstacle icon="alert-circle-outline" text={text}>
+      <Button look="main" label={t("common.retry")} onPress={onRetry} />
+    </Obstacle>
+  );
+};
 
 const Gate = ({ children }) => {
   const { t } = useTranslation();
@@ -42,14 +52,13 @@ const Gate = ({ children }) => {
     );
   }
 
-  if (phase === "failed") {
-    return (
-      <Obstacle icon="alert-circle-outline" text={t("common.cannotOpen")}>
-        <Button look="main" label={t("common.retry")} onPress={retry} />
-      </Obstacle>
-    );
-  }
-  return children;
+  if (phase === "failed") return <Fault text={t("common.cannotOpen")} onRetry={retry} />;
+
+  // Sending and recording live outside the screens, and go on while this shows.
+  const showFault = ({ resetErrorBoundary }) => (
+    <Fault text={t("errors.UNEXPECTED")} onRetry={resetErrorBoundary} />
+  );
+  return <ErrorBoundary fallbackRender={showFault}>{children}</ErrorBoundary>;
 };
 
 /** Starts the session, and shows the splash screen or what is in the way until the app can show. */
