@@ -53,10 +53,7 @@ export function createRetry({ store }, pace) {
     if (!remedy) return outbox.setBack(item, { code, refused: true });
     if (mended.get(item.item) === code) {
       mended.delete(item.item);
-      // A file that fails its sum twice is likely damaged on the device, so the user must decide.
-      return code === "CHECKSUM_MISMATCH"
-        ? outbox.setBack(item, { code, attempts: item.attempts })
-        : spendAttempt(item, code);
+      return spendAttempt(item, code);
     }
     await remedy();
     mended.set(item.item, code);
