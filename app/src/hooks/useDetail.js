@@ -1,5 +1,6 @@
 import { idField } from "@oranota/domain";
 import { useNavigation, useRoute } from "@react-navigation/native";
+import { useCallback } from "react";
 import useIsWide from "./useIsWide";
 
 /**
@@ -13,8 +14,11 @@ const useDetail = (screen) => {
 
   return {
     id,
-    open: (open) =>
-      isWide ? navigation.setParams({ open }) : navigation.navigate(screen, { id: open }),
+    open: useCallback(
+      (open) =>
+        isWide ? navigation.setParams({ open }) : navigation.navigate(screen, { id: open }),
+      [isWide, navigation, screen],
+    ),
     close: () => navigation.setParams({ open: undefined }),
   };
 };

@@ -1,4 +1,5 @@
 import { referenceOf } from "@oranota/domain";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { size } from "../../../assets/theme";
@@ -106,6 +107,6 @@ const InboxRows = ({ reports, openId, onOpen }) => {
   );
 };
 
-export default InboxRows;
+export default memo(InboxRows);
 
 const styles = StyleSheet.create({ project: { flexShrink: 1 } });

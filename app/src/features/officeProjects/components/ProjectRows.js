@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { size } from "../../../assets/theme";
@@ -41,4 +42,4 @@ const ProjectRows = ({ projects, openId, onOpen }) => {
   );
 };
 
-export default ProjectRows;
+export default memo(ProjectRows);
