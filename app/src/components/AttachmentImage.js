@@ -1,7 +1,8 @@
-import { Image, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, radius, space } from "../assets/theme";
 import useAttachmentUri from "../hooks/useAttachmentUri";
 import errorText from "./errorText";
+import Picture from "./Picture";
 import Text from "./Text";
 
 /** A photo or signature of a report, or why it cannot be shown. `style` gives it its size. */
@@ -9,17 +10,7 @@ const AttachmentImage = ({ attachment, label, resizeMode = "cover", style }) => 
   const { uri, error } = useAttachmentUri(attachment);
   return (
     <View style={[styles.frame, style]}>
-      {uri ? (
-        <Image
-          source={{ uri }}
-          accessible
-          role="img"
-          accessibilityLabel={label}
-          resizeMode={resizeMode}
-          resizeMethod="resize"
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {uri ? <Picture {...{ uri, label, resizeMode }} /> : null}
       {error && (
         <Text kind="small" color={colors.muted} style={styles.reason}>
           {errorText(error)}
