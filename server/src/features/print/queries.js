@@ -12,10 +12,12 @@ const COLUMNS = `r.id, r.date, r.type, r.status, r.user_id AS "userId", r.names,
  */
 export async function* reportBatches(pool, orgId, filter) {
   const page = { columns: COLUMNS, order: "ASC", limit: BATCH_ROWS };
-  let cursor;
-  do {
-    const batch = await listReceivedReports(pool, orgId, { ...filter, cursor }, page);
+  const read = (cursor) => listReceivedReports(pool, orgId, { ...filter, cursor }, page);
+  for (let next = read(); next;) {
+    const batch = await next;
+    // The database works on the next batch while this one is written. Nobody may be left to await it.
+    next = batch.length === BATCH_ROWS ? read(batch.at(-1).id) : null;
+    next?.catch(() => {});
     yield batch.map(({ content, names, ...columns }) => Object.assign(columns, content, names));
-    cursor = batch[BATCH_ROWS - 1]?.id;
-  } while (cursor);
+  }
 }
