@@ -109,7 +109,7 @@ test("a browser killed with a full queue starts offline, and everything arrives 
 
 /** Replaces the build with one whose scripts all have other names, and whose page is marked. */
 function deployNextVersion(webRoot) {
-  const renamed = (text) => text.replace(/-[0-9a-f]{32}\.js/g, `-${"f".repeat(32)}.js`);
+  const renamed = (text) => text.replace(/-[0-9a-f]{32}\.js/g, "-next$&");
   for (const name of readdirSync(webRoot, { recursive: true })) {
     const file = path.join(webRoot, name);
     if (/\.(br|gz)$/.test(name)) rmSync(file);

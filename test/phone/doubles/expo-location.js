@@ -6,6 +6,9 @@ export const locator = {};
 
 beforeEach(() => Object.assign(locator, { status: "granted", requests: 0 }));
 
+let resumption;
+afterEach(() => clearTimeout(resumption));
+
 export const Accuracy = { High: 4 };
 
 export async function getForegroundPermissionsAsync() {
@@ -18,7 +21,7 @@ export async function requestForegroundPermissionsAsync() {
   // Android pauses the app for every request, even for one that it refuses without a dialog.
   if (Platform.OS === "android") {
     system.setAppState("background");
-    setTimeout(() => system.setAppState("active"), 20);
+    resumption = setTimeout(() => system.setAppState("active"), 20);
   }
   return getForegroundPermissionsAsync();
 }
