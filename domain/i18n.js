@@ -1,10 +1,10 @@
 import { createInstance } from "i18next";
-import de from "./locales/de/index.js";
-import en from "./locales/en/index.js";
-import es from "./locales/es/index.js";
-import fr from "./locales/fr/index.js";
-import it from "./locales/it/index.js";
-import pl from "./locales/pl/index.js";
+import de from "./locales/de.json" with { type: "json" };
+import en from "./locales/en.json" with { type: "json" };
+import es from "./locales/es.json" with { type: "json" };
+import fr from "./locales/fr.json" with { type: "json" };
+import it from "./locales/it.json" with { type: "json" };
+import pl from "./locales/pl.json" with { type: "json" };
 
 export const LOCALES = { de, en, fr, it, es, pl };
 
