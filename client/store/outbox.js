@@ -64,36 +64,11 @@ function waysOutOf(row, blocker) {
 }
 
 function describe(row, now) {
-  const {
-    item,
-    kind,
-    reportId,
-    id,
-    date,
-    status,
-    projectName,
-    sizeBytes,
-    receivedBytes,
-    code,
-    dueAt,
-  } = row;
   const blocker = blockerOf(row);
   return {
-    ...{
-      item,
-      kind,
-      reportId,
-      id,
-      date,
-      status,
-      projectName,
-      sizeBytes,
-      receivedBytes,
-      code,
-      dueAt,
-      blocker,
-    },
-    isWaiting: dueAt > now,
+    ...row,
+    blocker,
+    isWaiting: row.dueAt > now,
     isFailed: Boolean(row.isFailed),
     waysOut: waysOutOf(row, blocker),
   };
