@@ -91,7 +91,11 @@ export const wordingOf = (report) =>
 
 /** The codes of all that stands in the way of "Save draft". */
 export const missingForDraft = (report) =>
-  codesThatApply({ PROJECT_MISSING: !report.projectId, DATE_MISSING: !report.date });
+  codesThatApply({
+    PROJECT_MISSING: !report.projectId,
+    DATE_MISSING: !report.date,
+    DATE_INVALID: report.date && !dateField.safeParse(report.date).success,
+  });
 
 /** The codes of all that stands in the way of a submission. */
 export const missingForSubmission = (report) => [
