@@ -48,6 +48,12 @@ test("Submit names all that is missing", () => {
   }
 });
 
+test("the date of a phone whose clock was reset is named before the server has to refuse it", () => {
+  assert.deepEqual(missingForSubmission(signed({ ...draft, date: "1970-01-01" })), [
+    "DATE_INVALID",
+  ]);
+});
+
 test("a signature needs a name and valid rows, and covers only what the customer saw", () => {
   assert.throws(() => signed(draft, " "), { details: { missing: ["SIGNER_MISSING"] } });
   assert.throws(() => signed({ ...draft, entries: [{ ...day, end: null }] }), {

@@ -1,5 +1,6 @@
 // What a report is made of, and what it needs.
 import { LIMITS } from "./limits.js";
+import { dateField } from "./schemas/fields.js";
 import { entryMinutes, entryProblems } from "./time.js";
 import { hasOverlongText, typingProblem } from "./typing.js";
 
