@@ -38,14 +38,18 @@ export function createTurns(realPool, realMedia) {
 
   async function connect(own, onRelease) {
     const client = await step(own, async () => (own.client = await realPool.connect()));
+    let isReadOnly = false;
     return {
-      query: (text, values) =>
-        text === "ROLLBACK"
+      query(text, values) {
+        isReadOnly ||= text.endsWith("READ ONLY");
+        return text === "ROLLBACK"
           ? own.steps(() => client.query(text))
-          : step(own, () => client.query(text, values)),
+          : step(own, () => client.query(text, values));
+      },
       release() {
         client.release();
-        Object.assign(own, { client: null, hasWritten: true });
+        own.client = null;
+        own.hasWritten ||= !isReadOnly;
         onRelease();
       },
     };

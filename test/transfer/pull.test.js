@@ -4,6 +4,7 @@ import { EventEmitter, once } from "node:events";
 import { test } from "node:test";
 import { DAY_MS } from "@oranota/domain";
 import { changeProject } from "@oranota/server/src/features/projects/changes.js";
+import { pullProjects } from "@oranota/server/src/features/projects/pull.js";
 import { backUpDatabase, backUpFolder } from "../support/backup.js";
 import { draftBody, sampleFile } from "../support/samples.js";
 import { writeAndSubmit, writeDraft } from "../support/work.js";
@@ -35,6 +36,25 @@ test("Cursor skips a row: an edit that commits late still reaches the phone", as
 
   const projects = await phone.workspace.projects.list();
   assert.deepEqual(projects.map(({ name }) => name).sort(), ["A edited", "B edited"]);
+});
+
+test("a withdrawal in the middle of a pull shows only with a cursor that covers it", async (t) => {
+  const { project, admin, worker, server } = await setUp(t);
+  const client = await server.pool.connect();
+  let withdrawal;
+  async function query(sql, values) {
+    const result = await client.query(sql, values);
+    if (values)
+      await (withdrawal ??= admin.must("PATCH", `/projects/${project.id}`, {
+        assignedUserIds: [],
+      }));
+    return result;
+  }
+  const pool = { connect: async () => ({ query, release: () => client.release() }) };
+
+  const { cursor, visibleIds } = await pullProjects({ pool }, worker);
+  assert.deepEqual(visibleIds, [project.id]);
+  assert.deepEqual((await pullProjects(server, worker, cursor)).visibleIds, []);
 });
 
 test("a new phone gets all reports back in pages, and a promoted worker all projects", async (t) => {
